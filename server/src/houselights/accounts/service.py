@@ -1,0 +1,98 @@
+import secrets
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from houselights.accounts import sessions
+from houselights.accounts.models import Role, User
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+def generate_display_name() -> str:
+    """The name that a new account has until its owner chooses one."""
+    return f"Fan {secrets.randbelow(9000) + 1000}"
+
+
+async def create_user(
+    db_session: AsyncSession,
+    email: str,
+    now: datetime,
+    *,
+    display_name: str | None = None,
+    role: Role = Role.MEMBER,
+) -> User:
+    """Create an account. With a `display_name`, its sign-up is complete."""
+    user = User(
+        email=normalize_email(email),
+        display_name=display_name or generate_display_name(),
+        role=role,
+        created_at=now,
+        rules_accepted_at=now if display_name else None,
+    )
+    db_session.add(user)
+    await db_session.flush()
+    return user
+
+
+async def find_user_by_email(db_session: AsyncSession, email: str) -> User | None:
+    return (
+        await db_session.scalars(select(User).where(User.email == normalize_email(email)))
+    ).first()
+
+
+async def lock_users(db_session: AsyncSession, user_ids: Collection[UUID]) -> None:
+    """Serialise writes per member until the commit. ID order prevents deadlocks.
+
+    FOR NO KEY UPDATE does not block inserts that only reference the member.
+    """
+    await db_session.execute(
+        select(User.id)
+        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+    )
+
+
+async def lock_user(db_session: AsyncSession, user_id: UUID) -> None:
+    await lock_users(db_session, [user_id])
+
+
+async def add_to_totals(
+    db_session: AsyncSession, user_id: UUID, *, points: int, checkin_count: int
+) -> None:
+    """Add the differences, which can be negative, to the member's totals."""
+    await db_session.execute(
+        update(User)
+        .where(User.id == user_id)
+        .values(points=User.points + points, checkin_count=User.checkin_count + checkin_count)
+    )
+
+
+async def set_spotify_linked(db_session: AsyncSession, user_id: UUID, is_linked: bool) -> None:
+    await db_session.execute(
+        update(User).where(User.id == user_id).values(spotify_linked=is_linked)
+    )
+
+
+async def set_role(db_session: AsyncSession, email: str, role: Role) -> bool:
+    """Return whether an account has this address."""
+    user = await find_user_by_email(db_session, email)
+    if user is None:
+        return False
+    user.role = role
+    return True
+
+
+async def suspend_user(db_session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    await db_session.execute(update(User).where(User.id == user_id).values(suspended_at=now))
+    await sessions.revoke_all_sessions(db_session, user_id)
+
+
+async def reinstate_user(db_session: AsyncSession, user_id: UUID) -> None:
+    await db_session.execute(update(User).where(User.id == user_id).values(suspended_at=None))

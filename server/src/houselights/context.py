@@ -1,0 +1,62 @@
+"""What routes and jobs receive from the running application."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from houselights.adapters.email import EmailSender
+from houselights.core.clock import Clock
+from houselights.core.database import Database
+from houselights.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class Adapters:
+    clock: Clock
+    email_sender: EmailSender
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    adapters: Adapters
+    database: Database
+
+
+@dataclass(frozen=True)
+class Job:
+    """Scheduled work that one API process runs once per `interval`. A failed run is retried."""
+
+    run: Callable[[AppContext], Awaitable[None]]
+    interval: timedelta
+
+    @property
+    def name(self) -> str:
+        return self.run.__name__
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_current_time(context: Context) -> datetime:
+    return context.adapters.clock.now()
+
+
+async def open_transaction(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.database.transaction() as db_session:
+        yield db_session
+
+
+CurrentTime = Annotated[datetime, Depends(get_current_time)]
+# The function scope commits before the response is sent, so a 2xx status means a durable write.
+DatabaseSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

@@ -1,0 +1,52 @@
+"""Fixed-window rate limits, stored in PostgreSQL so that every API process shares them."""
+
+import hashlib
+import math
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy import case, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from houselights.core.errors import RateLimitedError
+from houselights.core.models import RateLimitCounter
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_hits: int
+    window: timedelta
+
+
+async def enforce_rate_limit(
+    db_session: AsyncSession, rate_limit: RateLimit, subject: object, now: datetime
+) -> None:
+    """Count a hit by `subject` (a user ID or an address), and raise when it exceeds the limit.
+
+    The hit rolls back with `db_session`. To count failed requests, commit it separately first.
+    """
+    key = hashlib.sha256(f"{rate_limit.name}:{subject}".encode()).digest()
+    next_expiry = now + rate_limit.window
+    is_expired = RateLimitCounter.expires_at <= now
+    result = await db_session.execute(
+        insert(RateLimitCounter)
+        .values(key=key, hit_count=1, expires_at=next_expiry)
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key],
+            set_={
+                "hit_count": case((is_expired, 1), else_=RateLimitCounter.hit_count + 1),
+                "expires_at": case((is_expired, next_expiry), else_=RateLimitCounter.expires_at),
+            },
+        )
+        .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+    )
+    hit_count, expires_at = result.one()
+    if hit_count > rate_limit.max_hits:
+        retry_after_s = math.ceil((expires_at - now).total_seconds())
+        raise RateLimitedError(headers={"Retry-After": str(retry_after_s)})
+
+
+async def delete_expired_counters(db_session: AsyncSession, now: datetime) -> None:
+    await db_session.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))

@@ -1,0 +1,3 @@
+from houselights.context import Job
+
+JOBS: list[Job] = []

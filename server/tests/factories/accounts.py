@@ -1,0 +1,55 @@
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+
+from houselights.accounts import service, sessions
+from houselights.accounts.models import Role
+
+
+@dataclass(frozen=True)
+class SignedInMember:
+    id: UUID
+    email: str
+    display_name: str
+    token: str
+    client: TestClient
+
+
+@pytest.fixture
+def create_member(call_service, create_client, settings, clock):
+    def create(display_name="Robin", role=Role.MEMBER):
+        email = f"{uuid4().hex}@example.com"
+        user = call_service(
+            service.create_user, email, clock.now(), display_name=display_name, role=role
+        )
+        token = call_service(sessions.create_session, settings, user.id, clock.now())
+        return SignedInMember(user.id, email, display_name, token, create_client(token))
+
+    return create
+
+
+@pytest.fixture
+def member(create_member):
+    return create_member()
+
+
+@pytest.fixture
+def other_member(create_member):
+    return create_member("Sasha")
+
+
+@pytest.fixture
+def moderator(create_member):
+    return create_member("Morgan", Role.MODERATOR)
+
+
+@pytest.fixture
+def member_client(member):
+    return member.client
+
+
+@pytest.fixture
+def moderator_client(moderator):
+    return moderator.client
