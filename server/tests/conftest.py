@@ -11,6 +11,7 @@ from sqlalchemy import text
 
 from dev import databases
 from dev.fake_email import FakeEmailSender
+from dev.fake_spotify import FakeSpotify
 from houselights.application import create_application
 from houselights.context import Adapters
 from houselights.core.models import Base
@@ -54,7 +55,7 @@ def settings(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 def lifespan_client(settings):
     """Runs the application's lifespan and owns the event loop that every other client shares."""
-    adapters = Adapters(clock=FakeClock(), email_sender=FakeEmailSender())
+    adapters = Adapters(clock=FakeClock(), email_sender=FakeEmailSender(), spotify=None)
     with TestClient(create_application(settings, adapters)) as client:
         yield client
 
@@ -71,7 +72,12 @@ async def delete_all_rows(database):
 
 
 @pytest.fixture
-def context(lifespan_client):
+def fake_spotify():
+    return FakeSpotify()
+
+
+@pytest.fixture
+def context(lifespan_client, fake_spotify):
     """The application's context, with the database, the media directory and the fakes reset."""
     context = lifespan_client.app.state.context
     lifespan_client.portal.call(delete_all_rows, context.database)
@@ -79,6 +85,7 @@ def context(lifespan_client):
     context.settings.media_directory.mkdir()
     context.adapters.clock.set_time(START_TIME)
     context.adapters.email_sender.messages.clear()
+    context.adapters.spotify = fake_spotify.create_client()
     return context
 
 

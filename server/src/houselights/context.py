@@ -10,15 +10,17 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.adapters.email import EmailSender
+from houselights.adapters.spotify import SpotifyClient
 from houselights.core.clock import Clock
 from houselights.core.database import Database
 from houselights.core.settings import Settings
 
 
-@dataclass(frozen=True)
+@dataclass
 class Adapters:
     clock: Clock
     email_sender: EmailSender
+    spotify: SpotifyClient | None
 
 
 @dataclass(frozen=True)

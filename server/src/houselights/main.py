@@ -3,6 +3,7 @@
 from fastapi import FastAPI
 
 from houselights.adapters.email import SmtpEmailSender
+from houselights.adapters.spotify import SpotifyClient
 from houselights.application import create_application
 from houselights.context import Adapters
 from houselights.core.clock import SystemClock
@@ -13,5 +14,9 @@ from houselights.core.settings import Settings
 def create_production_application() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
-    adapters = Adapters(clock=SystemClock(), email_sender=SmtpEmailSender(settings.smtp_url))
+    adapters = Adapters(
+        clock=SystemClock(),
+        email_sender=SmtpEmailSender(settings.smtp_url),
+        spotify=SpotifyClient(settings.spotify_client_id) if settings.spotify_client_id else None,
+    )
     return create_application(settings, adapters)
