@@ -19,7 +19,7 @@ from houselights.adapters.spotify.responses import (
     TokenErrorResponse,
 )
 
-TOKEN_URL = "https://accounts.spotify.com/api/token"  # noqa: S105
+TOKEN_URL = "https://accounts.spotify.com/api/token"
 API_URL = "https://api.spotify.com/v1"
 REQUEST_TIMEOUT_S = 5
 PAGE_SIZE = 50
