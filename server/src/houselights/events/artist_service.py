@@ -3,7 +3,7 @@ from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import asdict, dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import Select, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -137,4 +137,27 @@ async def set_artist_cover(
         update(Artist)
         .where(Artist.id == artist_id, Artist.cover_media_id.is_distinct_from(media_id))
         .values(cover_media_id=media_id, cover_color=color)
+    )
+
+
+async def replace_trend_scores(
+    db_session: AsyncSession, scores: Select[tuple[UUID, float]]
+) -> None:
+    """Store the rows of (artist_id, score) that `scores` selects, and 0 for every other artist."""
+    new_scores = scores.subquery()
+    artist_id_column, score_column = new_scores.c
+    new_score = func.coalesce(score_column, 0)
+    changes = (
+        select(Artist.id, new_score.label("score"))
+        .outerjoin(new_scores, artist_id_column == Artist.id)
+        .where(Artist.trend_score != new_score)
+        # Never waiting rules out a deadlock. The next run updates a skipped artist.
+        .with_for_update(key_share=True, of=Artist, skip_locked=True)
+        .subquery()
+    )
+    await db_session.execute(
+        update(Artist)
+        .where(Artist.id == changes.c.id)
+        .values(trend_score=changes.c.score)
+        .execution_options(synchronize_session=False)
     )

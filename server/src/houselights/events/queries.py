@@ -66,14 +66,14 @@ def build_venue_visibility_filter(viewer: Viewer | None) -> ColumnElement[bool]:
 
 
 def build_upcoming_filter(
-    now: datetime, table: type[Event] | type[EventArtist] = Event
+    now: datetime | ColumnElement[datetime], table: type[Event] | type[EventArtist] = Event
 ) -> ColumnElement[bool]:
     """Match events that have not ended, live ones included."""
     return and_(table.ends_at >= now, table.starts_at >= now - MAX_EVENT_DURATION)
 
 
 def build_past_filter(
-    now: datetime, table: type[Event] | type[EventArtist] = Event
+    now: datetime | ColumnElement[datetime], table: type[Event] | type[EventArtist] = Event
 ) -> ColumnElement[bool]:
     return and_(table.ends_at < now, table.starts_at < now)
 

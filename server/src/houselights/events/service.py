@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, exists, func, or_, select, update
+from sqlalchemy import bindparam, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -14,6 +14,7 @@ from houselights.events.errors import EventNotFoundError
 from houselights.events.models import Artist, Event, EventArtist, EventStatus, EventType, Venue
 from houselights.events.queries import Viewer, build_event_visibility_filter, get_lineup_artist_ids
 from houselights.events.schedule import Schedule
+from houselights.events.venue_service import delete_unused_venues
 
 
 @dataclass(frozen=True)
@@ -248,14 +249,8 @@ async def delete_private_events(
     )
     if event_ids is not None:
         statement = statement.where(build_any_filter(Event.id, event_ids))
-    venue_ids = set(await db_session.scalars(statement.returning(Event.venue_id)))
-    await db_session.execute(
-        delete(Venue).where(
-            build_any_filter(Venue.id, venue_ids),
-            ~Venue.is_public,
-            ~exists().where(Event.venue_id == Venue.id),
-        )
-    )
+    venue_ids = await db_session.scalars(statement.returning(Event.venue_id))
+    await delete_unused_venues(db_session, set(venue_ids))
 
 
 async def update_event_counts(

@@ -1,14 +1,14 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import asdict, dataclass
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import update
+from sqlalchemy import delete, exists, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from houselights.core.bulk import insert_rows
+from houselights.core.bulk import build_any_filter, insert_rows
 from houselights.core.text import normalize_name
-from houselights.events.models import Venue
+from houselights.events.models import Event, Venue
 
 
 @dataclass(frozen=True)
@@ -52,3 +52,11 @@ async def update_venue(
     if is_moderator_edit:
         values["is_moderator_edited"] = True
     await db_session.execute(update(Venue).where(Venue.id == venue_id).values(values))
+
+
+async def delete_unused_venues(db_session: AsyncSession, venue_ids: Iterable[UUID | None]) -> None:
+    """Delete those of `venue_ids` that are not public and have no event."""
+    has_event = exists().where(Event.venue_id == Venue.id)
+    await db_session.execute(
+        delete(Venue).where(build_any_filter(Venue.id, venue_ids), ~Venue.is_public, ~has_event)
+    )
