@@ -12,12 +12,16 @@ from sqlalchemy import text
 from dev import databases
 from dev.fake_email import FakeEmailSender
 from dev.fake_spotify import FakeSpotify
+from houselights.accounts.passwords import password_context
 from houselights.application import create_application
 from houselights.context import Adapters
 from houselights.core.models import Base
 from houselights.core.settings import Settings
 from tests import factories
 from tests.fake_clock import START_TIME, FakeClock
+
+# The lowest bcrypt cost keeps the tests that set a password fast.
+password_context.update(bcrypt__rounds=4)
 
 # Fixtures defined in tests/factories are available to every test.
 pytest_plugins = [

@@ -5,6 +5,7 @@ import uvicorn
 
 from houselights.accounts import service as accounts_service
 from houselights.accounts.models import Role
+from houselights.accounts.schemas import normalize_email
 from houselights.commands import import_events, import_musicbrainz
 from houselights.commands.runner import exit_with_error, load_settings, run_with_database
 from houselights.core.database import Database
@@ -51,7 +52,7 @@ def serve_api(
 
 
 @app.command("set-role")
-def set_role(email: str, role: Role) -> None:
+def set_role(email: Annotated[str, typer.Argument(parser=normalize_email)], role: Role) -> None:
     """Give the account with this e-mail address a role."""
 
     async def update_role(database: Database) -> bool:

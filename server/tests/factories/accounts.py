@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.fake_email import parse_code_email
 from houselights.accounts import service, sessions
 from houselights.accounts.models import Role
 
@@ -53,3 +54,14 @@ def member_client(member):
 @pytest.fixture
 def moderator_client(moderator):
     return moderator.client
+
+
+@pytest.fixture
+def request_code(guest_client, sent_emails):
+    """`request_code(email)` asks for a magic link and returns the e-mailed code."""
+
+    def request(email):
+        guest_client.post("/auth/magic", json={"email": email}).raise_for_status()
+        return parse_code_email(sent_emails[-1]).code
+
+    return request

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from houselights.accounts.sessions import AuthenticatedUser, authenticate_token
@@ -41,3 +41,10 @@ async def require_moderator(user: CurrentUser) -> AuthenticatedUser:
 
 
 Moderator = Annotated[AuthenticatedUser, Depends(require_moderator)]
+
+
+async def get_client_ip_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientIpAddress = Annotated[str, Depends(get_client_ip_address)]

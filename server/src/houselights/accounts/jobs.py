@@ -1,3 +1,19 @@
-from houselights.context import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from houselights.accounts import codes, sessions
+from houselights.context import AppContext, Job
+from houselights.core import rate_limits
+
+
+async def delete_expired_credentials(context: AppContext) -> None:
+    now = context.adapters.clock.now()
+    for delete_expired_rows in (
+        codes.delete_expired_codes,
+        sessions.delete_expired_sessions,
+        rate_limits.delete_expired_counters,
+    ):
+        async with context.database.transaction() as db_session:
+            await delete_expired_rows(db_session, now)
+
+
+JOBS = [Job(delete_expired_credentials, timedelta(hours=1))]

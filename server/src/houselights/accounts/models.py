@@ -42,6 +42,14 @@ class User(Base):
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
 
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    @property
+    def accepts_rules(self) -> bool:
+        return self.rules_accepted_at is not None
+
 
 class UserSession(Base):
     """A session token is valid only while its row exists."""

@@ -8,10 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts import sessions
 from houselights.accounts.models import Role, User
-
-
-def normalize_email(email: str) -> str:
-    return email.strip().lower()
+from houselights.accounts.schemas import UserUpdate, normalize_email
+from houselights.core.errors import UnauthorizedError
 
 
 def generate_display_name() -> str:
@@ -40,10 +38,44 @@ async def create_user(
     return user
 
 
-async def find_user_by_email(db_session: AsyncSession, email: str) -> User | None:
-    return (
-        await db_session.scalars(select(User).where(User.email == normalize_email(email)))
-    ).first()
+async def find_user_by_email(
+    db_session: AsyncSession, email: str, *, lock: bool = False
+) -> User | None:
+    statement = select(User).where(User.email == normalize_email(email))
+    if lock:
+        statement = statement.with_for_update(key_share=True)
+    return (await db_session.scalars(statement)).first()
+
+
+async def get_user(db_session: AsyncSession, user_id: UUID, *, lock: bool = False) -> User:
+    """Return the signed-in member, who can have been deleted since the request authenticated."""
+    statement = select(User).where(User.id == user_id, User.deleted_at.is_(None))
+    if lock:
+        statement = statement.with_for_update(key_share=True)
+    user = (await db_session.scalars(statement)).first()
+    if user is None:
+        raise UnauthorizedError
+    return user
+
+
+async def update_user(
+    db_session: AsyncSession, user_id: UUID, changes: UserUpdate, now: datetime
+) -> User:
+    user = await get_user(db_session, user_id, lock=True)
+    if changes.display_name is not None:
+        user.display_name = changes.display_name
+    if changes.accepts_rules and not user.accepts_rules:
+        user.rules_accepted_at = now
+    if changes.appears_in_rankings is not None:
+        user.appears_in_rankings = changes.appears_in_rankings
+    if changes.auto_archive is not None:
+        user.auto_archive = changes.auto_archive
+    if "home_city" in changes.model_fields_set:
+        city = changes.home_city
+        user.home_city = city.name if city else None
+        user.home_lat = city.lat if city else None
+        user.home_lng = city.lng if city else None
+    return user
 
 
 async def lock_users(db_session: AsyncSession, user_ids: Collection[UUID]) -> None:

@@ -92,3 +92,7 @@ async def revoke_session(db_session: AsyncSession, session_id: UUID) -> None:
 
 async def revoke_all_sessions(db_session: AsyncSession, user_id: UUID) -> None:
     await db_session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+
+
+async def delete_expired_sessions(db_session: AsyncSession, now: datetime) -> None:
+    await db_session.execute(delete(UserSession).where(UserSession.expires_at <= now))

@@ -19,6 +19,10 @@ class RateLimit:
     max_hits: int
     window: timedelta
 
+    def build_key(self, subject: object) -> bytes:
+        # Hashed, so that the table holds no e-mail or IP address.
+        return hashlib.sha256(f"{self.name}:{subject}".encode()).digest()
+
 
 async def enforce_rate_limit(
     db_session: AsyncSession, rate_limit: RateLimit, subject: object, now: datetime
@@ -27,12 +31,11 @@ async def enforce_rate_limit(
 
     The hit rolls back with `db_session`. To count failed requests, commit it separately first.
     """
-    key = hashlib.sha256(f"{rate_limit.name}:{subject}".encode()).digest()
     next_expiry = now + rate_limit.window
     is_expired = RateLimitCounter.expires_at <= now
     result = await db_session.execute(
         insert(RateLimitCounter)
-        .values(key=key, hit_count=1, expires_at=next_expiry)
+        .values(key=rate_limit.build_key(subject), hit_count=1, expires_at=next_expiry)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key],
             set_={
@@ -46,6 +49,13 @@ async def enforce_rate_limit(
     if hit_count > rate_limit.max_hits:
         retry_after_s = math.ceil((expires_at - now).total_seconds())
         raise RateLimitedError(headers={"Retry-After": str(retry_after_s)})
+
+
+async def reset_rate_limit(
+    db_session: AsyncSession, rate_limit: RateLimit, subject: object
+) -> None:
+    key = rate_limit.build_key(subject)
+    await db_session.execute(delete(RateLimitCounter).where(RateLimitCounter.key == key))
 
 
 async def delete_expired_counters(db_session: AsyncSession, now: datetime) -> None:
