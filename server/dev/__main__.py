@@ -58,7 +58,8 @@ def serve_api(
         asyncio.run(prepare_and_serve())
     except DatabaseConnectionError as error:
         exit_with_error(
-            f"{error}\nStart PostgreSQL, or set DATABASE_URL (default: {databases.DEFAULT_DATABASE_URL})."
+            f"{error}\n"
+            f"Start PostgreSQL, or set DATABASE_URL (default: {databases.DEFAULT_DATABASE_URL})."
         )
 
 

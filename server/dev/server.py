@@ -4,12 +4,12 @@ from pathlib import Path
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from houselights.adapters.storage import create_storage
 
 from dev import routes
 from dev.databases import get_database_name
 from dev.fake_email import FakeEmailSender
 from dev.fake_spotify import DEMO_ACCOUNT, FakeSpotify
+from houselights.adapters.storage import create_storage
 from houselights.application import create_application
 from houselights.context import Adapters
 from houselights.core.clock import SystemClock

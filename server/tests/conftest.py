@@ -13,6 +13,7 @@ from dev import databases
 from dev.fake_email import FakeEmailSender
 from dev.fake_spotify import FakeSpotify
 from houselights.accounts.passwords import password_context
+from houselights.adapters.storage import create_storage
 from houselights.application import create_application
 from houselights.context import Adapters
 from houselights.core.models import Base
@@ -59,7 +60,12 @@ def settings(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 def lifespan_client(settings):
     """Runs the application's lifespan and owns the event loop that every other client shares."""
-    adapters = Adapters(clock=FakeClock(), email_sender=FakeEmailSender(), spotify=None)
+    adapters = Adapters(
+        clock=FakeClock(),
+        email_sender=FakeEmailSender(),
+        storage=create_storage(settings),
+        spotify=None,
+    )
     with TestClient(create_application(settings, adapters)) as client:
         yield client
 
@@ -90,6 +96,7 @@ def context(lifespan_client, fake_spotify):
     context.adapters.clock.set_time(START_TIME)
     context.adapters.email_sender.messages.clear()
     context.adapters.spotify = fake_spotify.create_client()
+    context.adapters.storage = create_storage(context.settings)
     return context
 
 

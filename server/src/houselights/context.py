@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.adapters.email import EmailSender
 from houselights.adapters.spotify import SpotifyClient
+from houselights.adapters.storage import Storage
 from houselights.core.clock import Clock
 from houselights.core.database import Database
 from houselights.core.settings import Settings
@@ -20,6 +21,7 @@ from houselights.core.settings import Settings
 class Adapters:
     clock: Clock
     email_sender: EmailSender
+    storage: Storage
     spotify: SpotifyClient | None
 
 

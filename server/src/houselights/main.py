@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from houselights.adapters.email import SmtpEmailSender
 from houselights.adapters.spotify import SpotifyClient
+from houselights.adapters.storage import create_storage
 from houselights.application import create_application
 from houselights.context import Adapters
 from houselights.core.clock import SystemClock
@@ -17,6 +18,7 @@ def create_production_application() -> FastAPI:
     adapters = Adapters(
         clock=SystemClock(),
         email_sender=SmtpEmailSender(settings.smtp_url),
+        storage=create_storage(settings),
         spotify=SpotifyClient(settings.spotify_client_id) if settings.spotify_client_id else None,
     )
     return create_application(settings, adapters)
