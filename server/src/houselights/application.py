@@ -11,6 +11,7 @@ from houselights.catalogue.router import router as catalogue_router
 from houselights.checkins.router import router as checkins_router
 from houselights.cities.router import router as cities_router
 from houselights.context import Adapters, AppContext, DatabaseSession
+from houselights.core.body_limit import BodyLimitMiddleware
 from houselights.core.database import Database
 from houselights.core.error_handlers import register_error_handlers
 from houselights.core.errors import ErrorResponse
@@ -88,7 +89,6 @@ def create_api() -> FastAPI:
         title="Houselights API",
         version=version("houselights"),
         lifespan=manage_lifespan,
-        max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused."},
@@ -99,6 +99,7 @@ def create_api() -> FastAPI:
         },
     )
     register_error_handlers(application)
+    application.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     application.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         application.include_router(router)

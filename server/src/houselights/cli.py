@@ -13,6 +13,7 @@ from houselights.core.settings import Settings
 from houselights.migrations.runner import migrate_database
 
 GRACEFUL_SHUTDOWN_TIMEOUT_S = 20
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 app = typer.Typer(
     help="Run and administer the Houselights API.",
@@ -47,6 +48,8 @@ def serve_api(
         workers=workers,
         log_config=None,
         access_log=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_S,
     )
 

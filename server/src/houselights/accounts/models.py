@@ -16,6 +16,14 @@ class Role(StrEnum):
 class User(Base):
     __tablename__ = "user_account"
     __table_args__ = (
+        # Rankings subtract this small set instead of joining every member.
+        Index(
+            "ix_user_account_unranked",
+            "id",
+            postgresql_where=text(
+                "suspended_at IS NOT NULL OR deleted_at IS NOT NULL OR NOT appears_in_rankings"
+            ),
+        ),
         Index(
             "ix_user_account_deleted_at",
             "deleted_at",

@@ -3,13 +3,27 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
+from sqlalchemy import Subquery, bindparam, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts import sessions
 from houselights.accounts.models import Role, User
 from houselights.accounts.schemas import UserUpdate, normalize_email
+from houselights.core.bulk import build_any_filter
 from houselights.core.errors import UnauthorizedError
+
+# Built once, because every check-in runs them. `key_share` renders FOR NO KEY UPDATE, which does
+# not block inserts that only reference the member.
+_LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+_ADD_TO_TOTALS = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(
+        points=User.points + bindparam("points_delta"),
+        checkin_count=User.checkin_count + bindparam("checkin_count_delta"),
+    )
+    .execution_options(synchronize_session=False)
+)
 
 
 def generate_display_name() -> str:
@@ -78,21 +92,19 @@ async def update_user(
     return user
 
 
-async def lock_users(db_session: AsyncSession, user_ids: Collection[UUID]) -> None:
-    """Serialise writes per member until the commit. ID order prevents deadlocks.
+async def lock_user(db_session: AsyncSession, user_id: UUID) -> None:
+    """Serialise the member's writes until the commit."""
+    await db_session.execute(_LOCK_USER, {"user_id": user_id})
 
-    FOR NO KEY UPDATE does not block inserts that only reference the member.
-    """
+
+async def lock_users(db_session: AsyncSession, user_ids: Collection[UUID]) -> None:
+    """Lock several members. ID order prevents deadlocks."""
     await db_session.execute(
         select(User.id)
-        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))))
+        .where(build_any_filter(User.id, user_ids))
         .order_by(User.id)
         .with_for_update(key_share=True)
     )
-
-
-async def lock_user(db_session: AsyncSession, user_id: UUID) -> None:
-    await lock_users(db_session, [user_id])
 
 
 async def add_to_totals(
@@ -100,9 +112,22 @@ async def add_to_totals(
 ) -> None:
     """Add the differences, which can be negative, to the member's totals."""
     await db_session.execute(
+        _ADD_TO_TOTALS,
+        {"user_id": user_id, "points_delta": points, "checkin_count_delta": checkin_count},
+    )
+
+
+async def set_totals(db_session: AsyncSession, totals: Subquery) -> None:
+    """Set many members' totals from rows of (user_id, points, checkin_count)."""
+    await db_session.execute(
         update(User)
-        .where(User.id == user_id)
-        .values(points=User.points + points, checkin_count=User.checkin_count + checkin_count)
+        .where(
+            User.id == totals.c.user_id,
+            tuple_(User.points, User.checkin_count)
+            != tuple_(totals.c.points, totals.c.checkin_count),
+        )
+        .values(points=totals.c.points, checkin_count=totals.c.checkin_count)
+        .execution_options(synchronize_session=False)
     )
 
 

@@ -34,6 +34,8 @@ def build_error_response(error: ApiError, status_code: int | None = None) -> JSO
 
 def describe_validation_error(error: RequestValidationError) -> str:
     first_error = error.errors()[0]
+    if first_error["type"] == "json_invalid":
+        return "body: invalid JSON"
     source, *field_path = first_error["loc"]
     field_name = ".".join(str(part) for part in field_path) or source
     return f"{field_name}: {first_error['msg'].removeprefix('Value error, ')}"

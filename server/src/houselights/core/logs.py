@@ -6,8 +6,9 @@ import time
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-# These log URLs or payloads below WARNING.
+# Below WARNING, these log URLs, payloads or routine progress.
 VERBOSE_LOGGER_NAMES = (
+    "alembic",
     "apscheduler",
     "botocore",
     "httpcore",

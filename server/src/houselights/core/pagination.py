@@ -77,7 +77,7 @@ def _get_key_adapter(key_type: Any) -> TypeAdapter[Any]:
 
 def decode_cursor(cursor: str, key_type: type[KeyT]) -> KeyT:
     """Parse `cursor` as `key_type`, for example `tuple[datetime, UUID]`."""
-    key_adapter = _get_key_adapter(key_type)  # type: ignore[arg-type]  # Types are hashable.
+    key_adapter = _get_key_adapter(key_type)
     try:
         key: KeyT = key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
         for value in key:

@@ -34,6 +34,14 @@ def upgrade() -> None:
         ["deleted_at"],
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
+    op.create_index(
+        "ix_user_account_unranked",
+        "user_account",
+        ["id"],
+        postgresql_where=sa.text(
+            "suspended_at IS NOT NULL OR deleted_at IS NOT NULL OR NOT appears_in_rankings"
+        ),
+    )
     op.create_table(
         "user_session",
         sa.Column("id", sa.Uuid, primary_key=True),

@@ -1,0 +1,51 @@
+import asyncio
+from datetime import timedelta
+from unittest.mock import AsyncMock
+
+import pytest
+
+from houselights.context import Job
+from houselights.scheduler import JOBS, run_job_if_due
+
+
+@pytest.fixture
+def job():
+    return Job(AsyncMock(__name__="hourly_job"), timedelta(hours=1))
+
+
+@pytest.fixture
+def poll_job(job, context, run_async):
+    return lambda: run_async(run_job_if_due, job, context, context.database)
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_count"), [(59, 1), (60, 2)])
+def test_job_runs_once_per_interval(job, poll_job, clock, elapsed_minutes, expected_count):
+    poll_job()
+    clock.advance(minutes=elapsed_minutes)
+
+    poll_job()
+
+    assert job.run.await_count == expected_count
+
+
+def test_concurrent_polls_run_the_job_once(job, context, run_async):
+    async def poll_concurrently():
+        await asyncio.gather(*(run_job_if_due(job, context, context.database) for _ in range(4)))
+
+    run_async(poll_concurrently)
+
+    assert job.run.await_count == 1
+
+
+def test_failed_job_runs_again_at_the_next_poll(job, poll_job):
+    job.run.side_effect = [RuntimeError, None]
+    with pytest.raises(RuntimeError):
+        poll_job()
+
+    poll_job()
+
+    assert job.run.await_count == 2
+
+
+def test_job_names_are_unique():
+    assert len({job.name for job in JOBS}) == len(JOBS)
