@@ -1,3 +1,12 @@
-from houselights.context import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from houselights.context import AppContext, Job
+from houselights.leaderboards import service
+
+
+async def refresh_artist_ranking(context: AppContext) -> None:
+    async with context.database.transaction() as db_session:
+        await service.refresh_artist_ranking(db_session, context.adapters.clock.now())
+
+
+JOBS = [Job(refresh_artist_ranking, timedelta(seconds=30))]
