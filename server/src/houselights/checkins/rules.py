@@ -19,5 +19,5 @@ def validate_position(request: CheckInRequest, geofence: Geofence, now: datetime
         raise MockedPositionError
     if request.captured_at > now + MAX_CLOCK_SKEW:
         raise FutureCaptureTimeError
-    if not geofence.contains(request.lat, request.lng, request.captured_at):
+    if not geofence.contains(request.position, request.captured_at):
         raise OutsideGeofenceError

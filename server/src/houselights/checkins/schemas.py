@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from houselights.checkins.models import CheckInMethod
+from houselights.core.geo import Position
 from houselights.core.schemas import Latitude, Longitude, Schema, Timestamp
 
 
@@ -10,6 +11,10 @@ class CheckInRequest(Schema):
     lng: Longitude
     captured_at: Timestamp
     is_mocked: bool = False
+
+    @property
+    def position(self) -> Position:
+        return Position(self.lat, self.lng)
 
 
 class HeadlinerStanding(Schema):

@@ -13,7 +13,6 @@ from houselights.checkins import errors, queries
 from houselights.checkins.models import CheckIn, CheckInMethod, CheckInRemoval
 from houselights.checkins.rules import validate_position
 from houselights.checkins.schemas import CheckInRequest, CheckInResponse, HeadlinerStanding
-from houselights.core.geo import Position
 from houselights.events import service as events_service
 from houselights.events.geofence import Geofence, build_event_geofence
 from houselights.events.models import Event, EventStatus
@@ -55,7 +54,7 @@ async def create_location_checkin(
     event = await events_service.resolve_event(db_session, event_id, user, lock=True)
     await accounts_service.lock_user(db_session, user.id)
     conflicts = await queries.get_conflicts(
-        db_session, user.id, event.id, Position(request.lat, request.lng), request.captured_at
+        db_session, user.id, event.id, request.position, request.captured_at
     )
     if conflicts.has_checkin:
         raise errors.AlreadyCheckedInError
@@ -72,7 +71,7 @@ async def create_location_checkin(
         "event_id": event.id,
         "event_starts_at": event.starts_at,
         "method": CheckInMethod.LOCATION,
-        "distance_m": round(geofence.measure_distance_m(request.lat, request.lng)),
+        "distance_m": round(geofence.measure_distance_m(request.position)),
         "attended_at": request.captured_at,
         "created_at": now,
     }

@@ -178,7 +178,9 @@ async def get_fan_leaderboard(
     artist_row = result.one_or_none()
     if artist_row is None:
         raise ArtistNotFoundError
-    page = await list_ranked_fans(db_session, artist_id, viewer.id if viewer else None, page_request)
+    page = await list_ranked_fans(
+        db_session, artist_id, viewer.id if viewer else None, page_request
+    )
     standing = None
     if viewer and not page_request.cursor:
         standing = await get_viewer_standing(db_session, artist_id, viewer.id)

@@ -36,7 +36,9 @@ async def listen_until_disconnected(database_url: str, hub: Hub) -> None:
         connection.add_termination_listener(lambda _connection: is_terminated.set())
         await connection.add_listener(
             CHANNEL,
-            lambda _connection, _pid, _channel, payload: hub.dispatch(Envelope.decode(str(payload))),
+            lambda _connection, _pid, _channel, payload: hub.dispatch(
+                Envelope.decode(str(payload))
+            ),
         )
         hub.is_listening.set()
         while True:

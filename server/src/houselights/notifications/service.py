@@ -3,12 +3,13 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, delete, exists, func, literal, select, tuple_, update
+from sqlalchemy import delete, exists, func, literal, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.models import User
 from houselights.accounts.queries import IS_ACTIVE_USER
+from houselights.core.bulk import build_any_filter
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.notifications.messages import NotificationMessage, build_user_topic
 from houselights.notifications.models import Notification, NotificationKind, NotificationOptOut
@@ -58,7 +59,7 @@ async def notify_users(
         func.gen_random_uuid(),
         User.id,
         *(literal(value, column.type) for column, value in shared_values.items()),
-    ).where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))), IS_ACTIVE_USER, ~has_opted_out)
+    ).where(build_any_filter(User.id, user_ids), IS_ACTIVE_USER, ~has_opted_out)
     rows = await db_session.execute(
         insert(Notification)
         .from_select([Notification.id, Notification.user_id, *shared_values], new_rows)

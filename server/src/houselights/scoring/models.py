@@ -34,9 +34,7 @@ class FanScore(Base):
     """The sum of a member's `fan_points` over an artist's published events. Never zero."""
 
     __tablename__ = "fan_score"
-    __table_args__ = (
-        Index("ix_fan_score_artist_id_points", "artist_id", "points", "user_id"),
-    )
+    __table_args__ = (Index("ix_fan_score_artist_id_points", "artist_id", "points", "user_id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
     # No foreign key: the value comes from a line-up, and a check would lock each artist's row.

@@ -5,28 +5,21 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Select,
     SQLColumnExpression,
-    Uuid,
     and_,
-    any_,
     exists,
     func,
-    literal,
     select,
+    true,
 )
 
 from houselights.accounts.models import User
 from houselights.accounts.queries import IS_ACTIVE_USER, IS_RANKED_USER
+from houselights.core.bulk import build_any_filter
 from houselights.events.models import Event, EventArtist, EventStatus
 from houselights.scoring.models import EventScore, FanScore
-
-
-def build_id_filter(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
-    """Like IN, but with one parameter, so that it takes any number of IDs."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 # Few members are excluded, so an anti-join to them is cheaper than a join to every fan.
@@ -34,8 +27,8 @@ def build_active_user_filter(user_id_column: SQLColumnExpression[UUID]) -> Colum
     return ~exists().where(User.id == user_id_column, ~IS_ACTIVE_USER).correlate_except(User)
 
 
-HAS_RANKED_USER = (
-    ~exists().where(User.id == FanScore.user_id, ~IS_RANKED_USER).correlate_except(User)
+HAS_RANKED_USER = ~exists().where(User.id == FanScore.user_id, ~IS_RANKED_USER).correlate_except(
+    User
 )
 
 
@@ -56,7 +49,7 @@ def select_user_totals(user_ids: Collection[UUID]) -> Select[tuple[UUID, int, in
             func.count().filter(is_published, EventScore.has_checkin).label("checkin_count"),
         )
         .join(Event, Event.id == EventScore.event_id)
-        .where(build_id_filter(EventScore.user_id, user_ids))
+        .where(build_any_filter(EventScore.user_id, user_ids))
         .group_by(EventScore.user_id)
     )
 
@@ -70,7 +63,7 @@ def select_fan_points(user_ids: Collection[UUID]) -> Select[tuple[UUID, UUID, in
         )
         .join(EventArtist, EventArtist.event_id == EventScore.event_id)
         .where(
-            build_id_filter(EventScore.user_id, user_ids),
+            build_any_filter(EventScore.user_id, user_ids),
             EventScore.fan_points > 0,
             EventArtist.status == EventStatus.PUBLISHED,
         )
@@ -89,6 +82,6 @@ def select_event_counts(event_ids: Collection[UUID]) -> Select[tuple[UUID, Event
     )
     return (
         select(Event.id, Event.status, counts.c.checkin_count, counts.c.media_count)
-        .join(counts, literal(True))
-        .where(build_id_filter(Event.id, event_ids))
+        .join(counts, true())
+        .where(build_any_filter(Event.id, event_ids))
     )

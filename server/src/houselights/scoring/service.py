@@ -12,6 +12,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts import service as accounts_service
+from houselights.core.bulk import build_any_filter, insert_rows
 from houselights.events import service as events_service
 from houselights.events.models import PUBLIC_STATUSES, Event, EventStatus
 from houselights.notifications.messages import (
@@ -127,7 +128,9 @@ async def set_public_media_count(
 async def recompute_event(db_session: AsyncSession, event_id: UUID) -> None:
     """Rebuild the totals of everyone who scored at the event, after a status or line-up change."""
     await events_service.lock_events(db_session, [event_id])
-    user_ids = list(await db_session.scalars(select(EventScore.user_id).filter_by(event_id=event_id)))
+    user_ids = list(
+        await db_session.scalars(select(EventScore.user_id).filter_by(event_id=event_id))
+    )
     if not user_ids:
         return
     await accounts_service.lock_users(db_session, user_ids)
@@ -148,7 +151,7 @@ async def rebuild_fan_scores(db_session: AsyncSession, user_ids: list[UUID]) -> 
     )
     await db_session.execute(
         delete(FanScore)
-        .where(queries.build_id_filter(FanScore.user_id, user_ids), ~is_expected)
+        .where(build_any_filter(FanScore.user_id, user_ids), ~is_expected)
         .execution_options(synchronize_session=False)
     )
     await db_session.execute(
@@ -180,7 +183,7 @@ async def move_event_rows(
     ]
     if new_rows:
         await db_session.execute(delete(EventScore).where(is_merged_event))
-        await db_session.execute(insert(EventScore), new_rows)
+        await insert_rows(db_session, EventScore, new_rows)
 
 
 async def request_recount_for_user(db_session: AsyncSession, user_id: UUID) -> None:
@@ -222,15 +225,20 @@ async def refresh_event_counts(db_session: AsyncSession) -> int:
     )
     changed_media_event_ids = {row.event_id for row in requests if row.has_media_changed}
 
+    rows = (await db_session.execute(queries.select_event_counts(event_ids))).all()
+    await events_service.update_event_counts(
+        db_session, [(row.id, row.checkin_count, row.media_count) for row in rows]
+    )
+
     messages: list[tuple[str, ServerMessage]] = []
-    rows = await db_session.execute(queries.select_event_counts(event_ids))
     for event_id, status, checkin_count, media_count in rows:
-        counts = {"checkin_count": checkin_count, "media_count": media_count}
-        await events_service.set_event_counts(db_session, event_id, **counts)
         if status not in PUBLIC_STATUSES:
             continue
         topic = build_event_topic(event_id)
-        messages.append((topic, EventCountsMessage(event_id=event_id, **counts)))
+        counts_message = EventCountsMessage(
+            event_id=event_id, checkin_count=checkin_count, media_count=media_count
+        )
+        messages.append((topic, counts_message))
         if event_id in changed_media_event_ids:
             messages.append((topic, EventMediaChangedMessage(event_id=event_id)))
     await publish(db_session, messages)
