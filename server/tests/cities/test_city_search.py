@@ -2,7 +2,7 @@ import pytest
 
 from houselights.cities import service
 from houselights.cities.countries import find_country_code
-from houselights.cities.table import load_cities, load_city_names
+from houselights.cities.table import iterate_names
 from houselights.core.text import normalize_name
 
 
@@ -92,12 +92,10 @@ def test_country_name_or_code_gives_the_iso_code(name, expected_code):
 
 
 def test_bundled_names_match_the_current_normalization():
-    cities = load_cities()
-
     outdated_names = [
         name
-        for name in load_city_names()
-        if name.is_primary and name.search_name != normalize_name(cities[name.city_index].name)
+        for name in iterate_names("")
+        if name.is_primary and name.search_name != normalize_name(name.city.name)
     ]
 
     assert outdated_names == []

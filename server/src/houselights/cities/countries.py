@@ -41,8 +41,12 @@ def get_country_name(country_code: str) -> str:
 
 def find_region_name(country_code: str, region_code: str) -> str | None:
     """Return the name for an ISO 3166-2 suffix: `("CA", "on")` gives `"Ontario"`."""
-    region = pycountry.subdivisions.get(code=f"{country_code}-{region_code}")
-    return None if region is None else str(region.name)
+    return _build_region_index().get(f"{country_code}-{region_code.upper()}")
+
+
+@cache
+def _build_region_index() -> dict[str, str]:
+    return {region.code: region.name for region in pycountry.subdivisions}
 
 
 @cache

@@ -1,12 +1,11 @@
 """Look-ups in the bundled city table by name and by position."""
 
 import math
-from bisect import bisect_left
-from collections.abc import Iterator
+from itertools import takewhile
 from operator import attrgetter
 
 from houselights.cities.countries import find_country_code, find_region_name, get_country_name
-from houselights.cities.table import City, CityName, load_cities, load_city_names
+from houselights.cities.table import City, CityName, iterate_names, list_cities_by_latitude
 from houselights.core.geo import Position, calculate_bounding_box, calculate_distance_m
 from houselights.core.text import normalize_name
 from houselights.core.time_zones import find_time_zone
@@ -34,6 +33,12 @@ def find_cities_by_name(query: str) -> list[City]:
 def resolve_city(query: str) -> City | None:
     """Return the most likely city for `city[, region][, country]`."""
     return next(iter(find_cities_by_name(query)), None)
+
+
+def find_primary_name(search_name: str) -> str | None:
+    """Return the table's name for the likeliest city with this normalised name or alias."""
+    cities = _rank_cities(search_name, is_prefix=False)
+    return cities[0].name if cities else None
 
 
 def find_nearest_city(position: Position) -> City:
@@ -75,26 +80,17 @@ def _match_query(query: str, *, is_prefix: bool) -> list[City]:
 
 
 def _rank_cities(search_name: str, *, is_prefix: bool) -> list[City]:
-    cities = load_cities()
-
     def get_sort_key(name: CityName) -> tuple[int, int]:
-        population = cities[name.city_index].population
+        population = name.city.population
         is_exact = name.search_name == search_name
         if is_exact and name.is_primary and population >= MIN_PROMINENT_POPULATION:
             return 0, -population
         return (1 if is_exact or name.is_primary else 2), -population
 
-    names = sorted(_iterate_names(search_name, is_prefix=is_prefix), key=get_sort_key)
-    return [cities[index] for index in dict.fromkeys(name.city_index for name in names)]
-
-
-def _iterate_names(search_name: str, *, is_prefix: bool) -> Iterator[CityName]:
-    names = load_city_names()
-    first_index = bisect_left(names, search_name, key=attrgetter("search_name"))
-    for index in range(first_index, len(names)):
-        if not _matches(names[index].search_name, search_name, is_prefix):
-            return
-        yield names[index]
+    names = takewhile(
+        lambda name: _matches(name.search_name, search_name, is_prefix), iterate_names(search_name)
+    )
+    return list(dict.fromkeys(name.city for name in sorted(names, key=get_sort_key)))
 
 
 def _is_in_area(city: City, area: str, is_prefix: bool) -> bool:
@@ -115,15 +111,12 @@ def _matches(name: str, typed_name: str, is_prefix: bool) -> bool:
 
 def _measure_nearby_cities(position: Position) -> dict[City, float]:
     """Return distances in metres, within the smallest doubled radius that holds a city."""
-    cities = load_cities()
     radius_m = NEIGHBORHOOD_RADIUS_M
     while True:
         box = calculate_bounding_box(position, radius_m)
-        first_index = bisect_left(cities, box.min_lat, key=attrgetter("lat"))
-        last_index = bisect_left(cities, box.max_lat, key=attrgetter("lat"))
         distances = {
             city: distance_m
-            for city in cities[first_index:last_index]
+            for city in list_cities_by_latitude(box.min_lat, box.max_lat)
             if (distance_m := calculate_distance_m(position, city.position)) <= radius_m
         }
         if distances:

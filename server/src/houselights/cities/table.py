@@ -1,7 +1,10 @@
-"""The bundled GeoNames table, which `dev/build_city_table.py` writes. Each file loads once."""
+"""The bundled GeoNames table, which `dev/build_city_table.py` writes.
 
-import csv
+Both files are sorted, so a look-up is a binary search that parses only the lines it reads.
+"""
+
 import gzip
+from bisect import bisect_left
 from collections.abc import Iterator
 from functools import cache
 from pathlib import Path
@@ -10,8 +13,8 @@ from typing import NamedTuple
 from houselights.core.geo import Position
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
-CITIES_PATH = DATA_DIRECTORY / "cities.csv.gz"
-CITY_NAMES_PATH = DATA_DIRECTORY / "city_names.csv.gz"
+CITIES_PATH = DATA_DIRECTORY / "cities.tsv.gz"
+CITY_NAMES_PATH = DATA_DIRECTORY / "city_names.tsv.gz"
 
 
 class City(NamedTuple):
@@ -31,28 +34,35 @@ class City(NamedTuple):
 
 class CityName(NamedTuple):
     search_name: str
-    city_index: int
+    city: City
     is_primary: bool
 
 
-@cache
-def load_cities() -> list[City]:
-    """Return every city, ordered by latitude."""
-    return [
-        City(int(city_id), name, region or None, country, float(lat), float(lng), int(size), zone)
-        for city_id, name, region, country, lat, lng, size, zone in _read_rows(CITIES_PATH)
-    ]
+def list_cities_by_latitude(min_lat: float, max_lat: float) -> list[City]:
+    lines = _load_lines(CITIES_PATH)
+    first_index, last_index = (
+        bisect_left(lines, lat, key=lambda line: _parse_city(line).lat)
+        for lat in (min_lat, max_lat)
+    )
+    return [_parse_city(line) for line in lines[first_index:last_index]]
+
+
+def iterate_names(first_search_name: str) -> Iterator[CityName]:
+    """Yield the normalised names in alphabetical order, starting at `first_search_name`."""
+    lines = _load_lines(CITY_NAMES_PATH)
+    city_lines = _load_lines(CITIES_PATH)
+    for index in range(bisect_left(lines, first_search_name), len(lines)):
+        search_name, city_index, is_primary = lines[index].split("\t")
+        yield CityName(search_name, _parse_city(city_lines[int(city_index)]), is_primary == "1")
+
+
+def _parse_city(line: str) -> City:
+    city_id, name, region, country, lat, lng, population, zone = line.split("\t")
+    return City(
+        int(city_id), name, region or None, country, float(lat), float(lng), int(population), zone
+    )
 
 
 @cache
-def load_city_names() -> list[CityName]:
-    """Return the normalised names in order. `city_index` is an index into `load_cities()`."""
-    return [
-        CityName(search_name, int(city_index), is_primary == "1")
-        for search_name, city_index, is_primary in _read_rows(CITY_NAMES_PATH)
-    ]
-
-
-def _read_rows(path: Path) -> Iterator[list[str]]:
-    with gzip.open(path, "rt", encoding="utf-8", newline="") as file:
-        yield from csv.reader(file)
+def _load_lines(path: Path) -> list[str]:
+    return gzip.decompress(path.read_bytes()).decode().splitlines()
