@@ -38,28 +38,30 @@ class EventStatus(StrEnum):
 PUBLIC_STATUSES = (EventStatus.PUBLISHED, EventStatus.CANCELLED)
 
 
-def build_search_indexes(table_name: str, predicate: str) -> tuple[Index, Index]:
-    """Return a btree for exact and prefix matches, and a trigram index limited by `predicate`."""
-    return (
-        Index(
-            f"ix_{table_name}_search_name",
-            "search_name",
-            postgresql_ops={"search_name": "text_pattern_ops"},
-        ),
-        Index(
-            f"ix_{table_name}_search_name_trigram",
-            "search_name",
-            postgresql_using="gin",
-            postgresql_ops={"search_name": "gin_trgm_ops"},
-            postgresql_where=text(predicate),
-        ),
+def build_prefix_index(table_name: str, column_name: str) -> Index:
+    """Return a btree for equality and LIKE 'prefix%', whatever the database's collation."""
+    return Index(
+        f"ix_{table_name}_{column_name}",
+        column_name,
+        postgresql_ops={column_name: "text_pattern_ops"},
+    )
+
+
+def build_trigram_index(table_name: str) -> Index:
+    return Index(
+        f"ix_{table_name}_search_name_trigram",
+        "search_name",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_where=text("is_public"),
     )
 
 
 class Artist(Base):
     __tablename__ = "artist"
     __table_args__ = (
-        *build_search_indexes("artist", "is_public"),
+        build_prefix_index("artist", "search_name"),
+        build_trigram_index("artist"),
         Index("ix_artist_trend_score", "trend_score", "id", postgresql_where=text("is_public")),
     )
 
@@ -83,13 +85,10 @@ class Artist(Base):
 class Venue(Base):
     __tablename__ = "venue"
     __table_args__ = (
-        *build_search_indexes("venue", "is_public"),
+        build_prefix_index("venue", "search_name"),
+        build_trigram_index("venue"),
         Index("ix_venue_position", "lat", "lng"),
-        Index(
-            "ix_venue_city_search_name",
-            "city_search_name",
-            postgresql_ops={"city_search_name": "text_pattern_ops"},
-        ),
+        build_prefix_index("venue", "city_search_name"),
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="complete_position"),
         CheckConstraint("NOT is_public OR lat IS NOT NULL", name="public_position"),
     )
@@ -113,9 +112,15 @@ class Venue(Base):
 class Event(Base):
     __tablename__ = "event"
     __table_args__ = (
-        *build_search_indexes("event", "status IN ('published', 'cancelled')"),
+        build_prefix_index("event", "search_name"),
         Index("ix_event_venue_id_starts_at", "venue_id", "starts_at", "id"),
         Index("ix_event_starts_at", "starts_at", "id"),
+        Index(
+            "ix_event_pending_starts_at",
+            "starts_at",
+            "id",
+            postgresql_where=text("status = 'pending'"),
+        ),
         Index(
             "ix_event_created_by",
             "created_by",

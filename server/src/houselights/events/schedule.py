@@ -10,6 +10,7 @@ from houselights.events.models import MAX_EVENT_DURATION, EventType
 
 ESTIMATED_START_TIMES = {EventType.CONCERT: time(18), EventType.FESTIVAL: time(12)}
 ESTIMATED_CONCERT_DURATION = timedelta(hours=4)
+LATEST_OVERNIGHT_END = time(12)
 # A year inside the API's timestamp range, so that no UTC offset moves an event out of it.
 MIN_EVENT_YEAR = MIN_TIMESTAMP.year + 1
 MAX_EVENT_YEAR = MAX_TIMESTAMP.year - 2
@@ -54,7 +55,7 @@ def build_schedule(
 ) -> Schedule:
     """Build a schedule from local values and estimate the missing times.
 
-    An `end_time` before the start, on the start date, is on the next day: 23:00 to 01:00.
+    A morning `end_time` before the start, on the start date, is on the next day: 23:00 to 01:00.
     """
     local_start_time = ESTIMATED_START_TIMES[event_type] if start_time is None else start_time
     starts_at = convert_to_utc(start_date, local_start_time, time_zone)
@@ -63,7 +64,7 @@ def build_schedule(
     is_single_day = last_date == start_date
 
     if end_time is not None:
-        if is_single_day and end_time < local_start_time:
+        if is_single_day and end_time < min(local_start_time, LATEST_OVERNIGHT_END):
             last_date += ONE_DAY
         ends_at = convert_to_utc(last_date, end_time, time_zone)
     elif event_type is EventType.CONCERT and start_time is not None and is_single_day:

@@ -7,20 +7,23 @@ revision = "0004_events"
 down_revision = "0003_accounts"
 
 
-def create_search_indexes(table_name: str, predicate: str) -> None:
+def create_prefix_index(table_name: str, column_name: str) -> None:
     op.create_index(
-        f"ix_{table_name}_search_name",
+        f"ix_{table_name}_{column_name}",
         table_name,
-        ["search_name"],
-        postgresql_ops={"search_name": "text_pattern_ops"},
+        [column_name],
+        postgresql_ops={column_name: "text_pattern_ops"},
     )
+
+
+def create_trigram_index(table_name: str) -> None:
     op.create_index(
         f"ix_{table_name}_search_name_trigram",
         table_name,
         ["search_name"],
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
-        postgresql_where=sa.text(predicate),
+        postgresql_where=sa.text("is_public"),
     )
 
 
@@ -41,7 +44,8 @@ def create_artist_table() -> None:
         sa.Column("cover_media_id", sa.Uuid),
         sa.Column("cover_color", sa.Text),
     )
-    create_search_indexes("artist", "is_public")
+    create_prefix_index("artist", "search_name")
+    create_trigram_index("artist")
     op.create_index(
         "ix_artist_trend_score",
         "artist",
@@ -69,14 +73,10 @@ def create_venue_table() -> None:
         sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="complete_position"),
         sa.CheckConstraint("NOT is_public OR lat IS NOT NULL", name="public_position"),
     )
-    create_search_indexes("venue", "is_public")
+    create_prefix_index("venue", "search_name")
+    create_trigram_index("venue")
     op.create_index("ix_venue_position", "venue", ["lat", "lng"])
-    op.create_index(
-        "ix_venue_city_search_name",
-        "venue",
-        ["city_search_name"],
-        postgresql_ops={"city_search_name": "text_pattern_ops"},
-    )
+    create_prefix_index("venue", "city_search_name")
 
 
 def create_event_table() -> None:
@@ -113,9 +113,15 @@ def create_event_table() -> None:
             "(status = 'merged') = (merged_into_id IS NOT NULL)", name="merge_target"
         ),
     )
-    create_search_indexes("event", "status IN ('published', 'cancelled')")
+    create_prefix_index("event", "search_name")
     op.create_index("ix_event_venue_id_starts_at", "event", ["venue_id", "starts_at", "id"])
     op.create_index("ix_event_starts_at", "event", ["starts_at", "id"])
+    op.create_index(
+        "ix_event_pending_starts_at",
+        "event",
+        ["starts_at", "id"],
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_index(
         "ix_event_created_by",
         "event",
