@@ -1,3 +1,12 @@
-from houselights.context import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from houselights.context import AppContext, Job
+from houselights.discovery import trend_service
+
+
+async def refresh_trend_scores(context: AppContext) -> None:
+    async with context.database.transaction() as db_session:
+        await trend_service.refresh_trend_scores(db_session, context.adapters.clock.now())
+
+
+JOBS = [Job(refresh_trend_scores, timedelta(minutes=10))]

@@ -1,0 +1,132 @@
+from datetime import datetime
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, bindparam, false, literal, or_, select, true, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from houselights.core.pagination import Page, PageRequest, build_page
+from houselights.discovery.schemas import Segment, TrendingArtist
+from houselights.discovery.segments import (
+    build_after_key_filter,
+    build_segment_filter,
+    build_segment_order,
+)
+from houselights.events.cards import (
+    build_artist_card,
+    build_event_card,
+    select_artist_cards,
+    select_event_cards,
+)
+from houselights.events.models import Artist, Event, EventArtist, EventStatus
+from houselights.events.queries import Viewer
+from houselights.events.schemas import EventCard
+from houselights.favorites.queries import build_followed_filter
+
+MAX_EVENTS_PER_ARTIST = 2
+TREND_ORDER = (Artist.trend_score.desc(), Artist.id.desc())
+POPULAR_KEY_NAMES = ("last_artist_id", "last_starts_at", "last_event_id")
+
+
+def build_from_artist_filter(artist_id: ColumnElement[UUID]) -> ColumnElement[bool]:
+    """Match the artist and those after it in trend order.
+
+    A cursor holds no score: decay lowers every score between two pages, which would repeat rows.
+    """
+    last_artist = aliased(Artist)
+    last_score = select(last_artist.trend_score).where(last_artist.id == artist_id)
+    return tuple_(Artist.trend_score, Artist.id) <= tuple_(last_score.scalar_subquery(), artist_id)
+
+
+@cache
+def select_popular_events(segment: Segment, has_cursor: bool) -> Select[Any]:
+    """Built once per variant, because building it costs more than running it.
+
+    An event is listed under its headliner only, so it appears once across all pages.
+    """
+    now = bindparam("now", type_=Event.starts_at.type)
+    entries = (
+        select(EventArtist.starts_at, EventArtist.event_id)
+        .where(
+            EventArtist.artist_id == Artist.id,
+            EventArtist.position == 0,
+            EventArtist.status == EventStatus.PUBLISHED,
+            build_segment_filter(segment, now, EventArtist),
+        )
+        .order_by(*build_segment_order(segment, (EventArtist.starts_at, EventArtist.event_id)))
+        .limit(MAX_EVENTS_PER_ARTIST)
+        .lateral()
+    )
+    entry_columns = (entries.c.starts_at, entries.c.event_id)
+    keys = (
+        select(Artist.trend_score, Artist.id.label("artist_id"), entries.c.event_id)
+        .join(entries, true())
+        .where(Artist.is_public)
+        .order_by(*TREND_ORDER, *build_segment_order(segment, entry_columns))
+        .limit(bindparam("fetch_limit"))
+    )
+    if segment is Segment.UPCOMING:
+        keys = keys.where(Artist.last_event_ends_at >= now)
+    if has_cursor:
+        last_artist_id = bindparam("last_artist_id", type_=Artist.id.type)
+        last_key = tuple_(
+            bindparam("last_starts_at", type_=Event.starts_at.type),
+            bindparam("last_event_id", type_=Event.id.type),
+        )
+        keys = keys.where(
+            build_from_artist_filter(last_artist_id),
+            or_(
+                Artist.id != last_artist_id,
+                build_after_key_filter(segment, entry_columns, last_key),
+            ),
+        )
+    page_keys = keys.subquery()
+    return (
+        select_event_cards()
+        .add_columns(page_keys.c.artist_id)
+        .join(page_keys, page_keys.c.event_id == Event.id)
+        .order_by(page_keys.c.trend_score.desc(), page_keys.c.artist_id.desc())
+        .order_by(*build_segment_order(segment, (Event.starts_at, Event.id)))
+    )
+
+
+async def list_popular_events(
+    db_session: AsyncSession, segment: Segment, page: PageRequest, now: datetime, public_url: str
+) -> Page[EventCard]:
+    key = page.decode_key(tuple[UUID, datetime, UUID])
+    parameters: dict[str, Any] = {"now": now, "fetch_limit": page.fetch_limit}
+    if key is not None:
+        parameters.update(zip(POPULAR_KEY_NAMES, key, strict=True))
+    result = await db_session.execute(select_popular_events(segment, key is not None), parameters)
+    return build_page(
+        result.all(),
+        page,
+        build_item=lambda row: build_event_card(row, public_url),
+        get_key=lambda row: (row.artist_id, row.starts_at, row.id),
+    )
+
+
+async def list_trending_artists(
+    db_session: AsyncSession, viewer: Viewer | None, page: PageRequest, public_url: str
+) -> Page[TrendingArtist]:
+    is_followed = false() if viewer is None else build_followed_filter(viewer.id)
+    statement = (
+        select_artist_cards()
+        .add_columns(is_followed.label("is_followed"))
+        .where(Artist.is_public)
+        .order_by(*TREND_ORDER)
+        .limit(page.fetch_limit)
+    )
+    if key := page.decode_key(tuple[UUID]):
+        statement = statement.where(build_from_artist_filter(literal(key[0])), Artist.id != key[0])
+    result = await db_session.execute(statement)
+    return build_page(
+        result.all(),
+        page,
+        build_item=lambda row: TrendingArtist(
+            **dict(build_artist_card(row, public_url)), is_followed=row.is_followed
+        ),
+        get_key=lambda row: (row.id,),
+    )
