@@ -25,7 +25,7 @@ _MONTH_NAME_OR_COMPACT_PATTERN = re.compile(
     r"jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|^(19|20)\d\d(0\d|1[0-2])\d\d", re.IGNORECASE
 )
 # dateutil fills absent fields from a default, so a field is present if both results agree on it.
-_DEFAULTS = (datetime(2000, 1, 1, 0), datetime(2004, 3, 2, 1))
+_DEFAULTS = (datetime(2000, 1, 1, 0), datetime(2004, 3, 2, 1))  # noqa: DTZ001
 
 
 class DateOrder(StrEnum):
