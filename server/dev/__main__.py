@@ -5,7 +5,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
-from dev import databases
+from dev import databases, seed
 from dev.server import create_dev_application, create_dev_settings, get_media_directory
 from houselights.commands.runner import exit_with_error
 from houselights.context import AppContext
@@ -26,6 +26,8 @@ async def prepare_data(context: AppContext, *, reset: bool) -> None:
         await databases.drop_database(database_url)
         shutil.rmtree(get_media_directory(database_url), ignore_errors=True)
     await databases.prepare_database(database_url)
+    await seed.seed_database(context)
+    await seed.ensure_live_event(context)
 
 
 @app.command("serve")

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter
 
 from dev.fake_email import FakeEmailSender, InboxMessage, parse_code_email
+from dev.seed.logins import TEST_LOGINS, DemoLogin
 from houselights.accounts import service as accounts_service
 from houselights.accounts.models import Role
 from houselights.accounts.passwords import hash_password
@@ -61,6 +62,11 @@ async def list_inbox_messages(context: Context, to: str | None = None) -> list[I
     assert isinstance(email_sender, FakeEmailSender)
     messages = [parse_code_email(message) for message in reversed(email_sender.messages)]
     return [message for message in messages if to in (None, message.to)]
+
+
+@router.get("/logins")
+async def list_logins() -> list[DemoLogin]:
+    return TEST_LOGINS
 
 
 @router.post("/members", status_code=201)
