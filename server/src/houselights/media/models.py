@@ -73,6 +73,9 @@ class MediaItem(Base):
             postgresql_where=IS_PUBLIC_PREDICATE,
         ),
         Index(
+            "ix_media_item_shared_at", "shared_at", postgresql_where=text("shared_at IS NOT NULL")
+        ),
+        Index(
             "ix_media_item_matchable",
             "taken_at",
             postgresql_where=text("assignment IS NULL AND lat IS NOT NULL"),

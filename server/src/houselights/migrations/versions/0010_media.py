@@ -122,6 +122,12 @@ def create_media_item_indexes() -> None:
             postgresql_where=sa.text("visibility = 'public'"),
         )
     op.create_index(
+        "ix_media_item_shared_at",
+        "media_item",
+        ["shared_at"],
+        postgresql_where=sa.text("shared_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_media_item_matchable",
         "media_item",
         ["taken_at"],
