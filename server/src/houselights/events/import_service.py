@@ -27,6 +27,13 @@ class ImportResult:
     known_row_numbers: list[int]
 
 
+async def lock_imports(db_session: AsyncSession) -> None:
+    """Serialise imports until the commit, or each would create the same artists and venues."""
+    await db_session.execute(
+        select(func.pg_advisory_xact_lock(func.hashtextextended("import-events", 0)))
+    )
+
+
 def is_same_start(schedule: Schedule, starts_at: datetime, is_estimated: bool) -> bool:
     """An estimated start equals any start on its local date. Two known starts must be equal."""
     if not schedule.is_start_estimated and not is_estimated:
@@ -71,10 +78,7 @@ async def import_rows(
     db_session: AsyncSession, rows: Sequence[EventRow], now: datetime
 ) -> ImportResult:
     """Create published events. An existing event is never changed."""
-    # Concurrent imports would create the same artists and venues twice.
-    await db_session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended("import-events", 0)))
-    )
+    await lock_imports(db_session)
     is_imported = build_any_filter(Event.import_key, [row.import_key for row in rows])
     imported_keys = set(await db_session.scalars(select(Event.import_key).where(is_imported)))
     new_rows = [row for row in rows if row.import_key not in imported_keys]
