@@ -27,7 +27,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from houselights.discovery.search_indexes import EVENT_WORDS, SPACE, VENUE_FULL_NAME
+from houselights.discovery.search_indexes import EVENT_WORDS
 from houselights.discovery.search_name_queries import build_word_filter, build_word_prefix_filter
 from houselights.discovery.search_terms import SearchTerms
 from houselights.events.cards import select_event_cards
@@ -147,7 +147,7 @@ def select_by_artists(event_range: EventRange, artist_ids: Sequence[UUID]) -> Se
 
 
 def select_by_qualified_artist(event_range: EventRange, artist: QualifiedArtist) -> Select[Any]:
-    description = VENUE_FULL_NAME.concat(SPACE).concat(Event.search_name)
+    description = func.concat_ws(" ", Venue.search_name, Venue.city_search_name, Event.search_name)
     has_keywords = and_(
         true(), *(build_word_prefix_filter(description, word) for word in artist.qualifier.keywords)
     )

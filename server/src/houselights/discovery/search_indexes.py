@@ -3,7 +3,7 @@
 None is partial, because PostgreSQL's planner ignores the statistics of partial indexes.
 """
 
-from sqlalchemy import ColumnElement, Grouping, Index, SQLColumnExpression, Text, func, text
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, Text, func, text
 
 from houselights.events.models import Artist, Event, Venue
 
@@ -17,10 +17,10 @@ def remove_spaces(name: SQLColumnExpression[str]) -> ColumnElement[str]:
 
 ARTIST_COMPACT_NAME = remove_spaces(Artist.search_name)
 VENUE_COMPACT_NAME = remove_spaces(Venue.search_name)
-# The parentheses match PostgreSQL's own rendering, which `alembic check` compares.
-VENUE_FULL_NAME = Grouping(Venue.search_name.concat(SPACE)).concat(Venue.city_search_name)
 ARTIST_WORDS = func.to_tsvector(TEXT_SEARCH_CONFIG, Artist.search_name)
-VENUE_WORDS = func.to_tsvector(TEXT_SEARCH_CONFIG, VENUE_FULL_NAME)
+VENUE_WORDS = func.to_tsvector(TEXT_SEARCH_CONFIG, Venue.search_name).concat(
+    func.to_tsvector(TEXT_SEARCH_CONFIG, Venue.city_search_name)
+)
 EVENT_WORDS = func.to_tsvector(TEXT_SEARCH_CONFIG, Event.search_name)
 
 PREFIX_OPERATORS = {"compact_name": "text_pattern_ops"}

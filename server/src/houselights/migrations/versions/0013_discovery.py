@@ -13,7 +13,9 @@ def upgrade() -> None:
     op.create_index("ix_venue_compact_name", "venue", [compact_name])
 
     name_words = sa.text("to_tsvector('simple', search_name)")
-    venue_words = sa.text("to_tsvector('simple', search_name || ' ' || city_search_name)")
+    venue_words = sa.text(
+        "(to_tsvector('simple', search_name) || to_tsvector('simple', city_search_name))"
+    )
     op.create_index("ix_artist_words", "artist", [name_words], postgresql_using="gin")
     op.create_index("ix_venue_words", "venue", [venue_words], postgresql_using="gin")
     op.create_index("ix_event_words", "event", [name_words], postgresql_using="gin")
