@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed import catalog
 from dev.seed.logins import TEST_LOGINS, TEST_PASSWORD, VETERAN_LOGIN
-from dev.seed.planner import EventPlan
+from dev.seed.planner import Audience, EventPlan
 from houselights.accounts.passwords import hash_password
 from houselights.accounts.service import create_user
 from houselights.events.artist_service import find_or_create_artists
@@ -83,6 +83,7 @@ async def create_live_event(db_session: AsyncSession, now: datetime) -> DemoEven
         artist_names=LIVE_ARTIST_NAMES,
         venue_name=catalog.LIVE_VENUE_NAME,
         schedule=Schedule(starts_at, starts_at + LIVE_EVENT_DURATION, time_zone),
+        audience=Audience.FANS,
     )
     [event] = await create_planned_events(db_session, [plan], now)
     return event

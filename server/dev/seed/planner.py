@@ -17,6 +17,7 @@ RECENT_EVENT_COUNT = 70
 HISTORY_DAY_COUNT = 3_650
 RECENT_DAY_COUNT = 88
 UPCOMING_DAY_COUNT = 100
+SUPPORT_CANDIDATE_COUNT = 10
 START_TIMES = (time(19), time(19, 30), time(20), time(20), time(20, 30))
 END_TIMES = (time(22, 30), time(23), time(23, 30))
 FESTIVAL_DURATION = timedelta(days=2)
@@ -90,7 +91,7 @@ class EventPlanner:
         return self.today + timedelta(days=self.random.randint(first_offset, last_offset))
 
     def add_concert(self, day: date, headliner: str, venue_name: str, audience: Audience) -> None:
-        lesser_names = ARTIST_NAMES[max(8, ARTIST_NAMES.index(headliner) + 1) :]
+        lesser_names = ARTIST_NAMES[ARTIST_NAMES.index(headliner) + 3 :][:SUPPORT_CANDIDATE_COUNT]
         support_count = min(self.random.choice((0, 1, 1, 2)), len(lesser_names))
         artist_names = (headliner, *self.random.sample(lesser_names, support_count))
         if day == UNLISTED_CONCERT_DATE or not self.book([day], [venue_name, *artist_names]):

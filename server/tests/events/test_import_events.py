@@ -6,6 +6,8 @@ from typer.testing import CliRunner
 
 from houselights.cli import app
 from houselights.events.models import Artist, Event, EventArtist, EventStatus, Venue
+from tests.factories.events import BERLIN
+from tests.factories.media_items import build_unique_photo, post_media
 
 VALID_ROW = {
     "title": "Afterglow Tour",
@@ -92,6 +94,14 @@ def test_event_from_another_source_is_not_duplicated(import_csv, create_event, c
     import_csv(build_csv({"starts_at": "2025-07-12", "ends_at": ""}))
 
     assert count_rows(Event) == 1
+
+
+def test_import_matches_a_stored_unmatched_photo(import_csv, member_client):
+    post_media(member_client, build_unique_photo(EXPECTED_START, BERLIN))
+
+    import_csv(build_csv({}))
+
+    assert member_client.get("/me").json()["checkinCount"] == 1
 
 
 def test_matinee_and_evening_show_are_two_events(import_csv, count_rows):

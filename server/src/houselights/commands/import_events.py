@@ -13,6 +13,7 @@ from houselights.core.tabular.dates import AmbiguousDateOrderError, DateOrder
 from houselights.core.tabular.reader import TableError
 from houselights.events import import_service
 from houselights.events.csv_parser import EventRow, SkippedRow, parse_event_file
+from houselights.media.match_service import rematch_unmatched_items
 
 BATCH_SIZE = 1_000
 
@@ -28,6 +29,7 @@ async def import_batches(rows: Sequence[EventRow], database: Database) -> list[S
             result = await import_service.import_rows(
                 db_session, rows[start : start + BATCH_SIZE], now
             )
+            await rematch_unmatched_items(db_session, result.created_event_ids, now)
         for number in result.known_row_numbers:
             known_rows.append(SkippedRow(number, "the event is already in the archive"))
     return known_rows
