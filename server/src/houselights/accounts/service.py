@@ -3,14 +3,16 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, bindparam, select, tuple_, update
+from sqlalchemy import Subquery, bindparam, delete, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts import sessions
-from houselights.accounts.models import Role, User
+from houselights.accounts.models import Role, SignInCode, User
 from houselights.accounts.schemas import UserUpdate, normalize_email
 from houselights.core.bulk import build_any_filter
 from houselights.core.errors import UnauthorizedError
+
+DELETED_DISPLAY_NAME = "Deleted member"
 
 # Built once, because every check-in runs them. `key_share` renders FOR NO KEY UPDATE, which does
 # not block inserts that only reference the member.
@@ -153,3 +155,19 @@ async def suspend_user(db_session: AsyncSession, user_id: UUID, now: datetime) -
 
 async def reinstate_user(db_session: AsyncSession, user_id: UUID) -> None:
     await db_session.execute(update(User).where(User.id == user_id).values(suspended_at=None))
+
+
+async def mark_user_deleted(db_session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    """Revoke the account's credentials and erase what identifies its owner."""
+    user = await get_user(db_session, user_id, lock=True)
+    await db_session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    await sessions.revoke_all_sessions(db_session, user_id)
+    user.deleted_at = now
+    user.display_name = DELETED_DISPLAY_NAME
+    user.email = user.password_hash = user.home_city = None
+    user.home_lat = user.home_lng = None
+    await db_session.flush()
+
+
+async def purge_user(db_session: AsyncSession, user_id: UUID) -> None:
+    await db_session.execute(delete(User).where(User.id == user_id))
