@@ -128,6 +128,7 @@ async def assign_items(
         item.event_starts_at = event.starts_at if event else None
         item.assignment = Assignment.MANUAL
         item.shared_at = None
+    await db_session.flush()
 
     for matched_event_id in sorted(previously_matched_event_ids):
         has_matched_item = exists().where(

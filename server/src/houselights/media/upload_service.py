@@ -102,8 +102,8 @@ async def admit_upload(
         gallery_item = await get_gallery_item(db_session, user_id, item.id, public_url)
         return UploadResult(gallery_item, is_created=False)
 
-    is_scan = upload.fields.source is UploadSource.SCAN
-    if is_scan and await db_session.get(DeletedChecksum, (user_id, upload.sha256)):
+    deleted_checksum = await db_session.get(DeletedChecksum, (user_id, upload.sha256))
+    if deleted_checksum is not None and upload.fields.source is UploadSource.SCAN:
         raise MediaDeletedError
     used_bytes = await db_session.scalar(
         select(func.sum(MediaItem.size_bytes)).filter_by(user_id=user_id)
