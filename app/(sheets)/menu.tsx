@@ -1,0 +1,1 @@
+export { ActionMenuScreen as default } from '@/screens/ActionMenuScreen';

@@ -1,0 +1,1 @@
+export { PopularScreen as default } from '@/screens/PopularScreen';

@@ -1,0 +1,3 @@
+export function LibrarySection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpotifySection(): null {
+  return null;
+}

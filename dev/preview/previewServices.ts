@@ -1,0 +1,26 @@
+import { getAdapter } from 'axios';
+
+import type { Services } from '@/services';
+import type { KeyValueStorage } from '@/services/storage';
+
+import { API_BASE_URL } from '../apiBaseUrl';
+import { fakeServices } from '../services';
+import { applyFakeNetwork } from '../services/fakeNetwork';
+import { previewLibraryServices } from './previewLibraryServices';
+import { PreviewStack } from './PreviewStack';
+import { PreviewTabs } from './PreviewTabs';
+
+const browserStorage: KeyValueStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
+
+export const previewServices: Services = {
+  ...fakeServices,
+  ...previewLibraryServices,
+  http: { baseUrl: API_BASE_URL, adapter: applyFakeNetwork(getAdapter('xhr')) },
+  keyValueStorage: browserStorage,
+  secureStorage: browserStorage,
+  navigation: { StackNavigator: PreviewStack, TabNavigator: PreviewTabs },
+};

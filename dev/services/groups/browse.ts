@@ -1,0 +1,3 @@
+import type { BrowseServices } from '@/services/groups/browse';
+
+export const browseFakes: BrowseServices = {};

@@ -1,0 +1,3 @@
+import type { PlaybackServices } from '@/services/groups/playback';
+
+export const playbackFakes: PlaybackServices = {};

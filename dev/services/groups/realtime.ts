@@ -1,0 +1,3 @@
+import type { RealtimeServices } from '@/services/groups/realtime';
+
+export const realtimeFakes: RealtimeServices = {};

@@ -1,0 +1,3 @@
+import type { SpotifyServices } from '@/services/groups/spotify';
+
+export const spotifyFakes: SpotifyServices = {};

@@ -1,0 +1,13 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/api/generated',
+  logs: { file: false, level: 'silent' },
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
+    '@hey-api/typescript',
+    { name: '@hey-api/sdk', auth: false },
+    { name: '@tanstack/react-query', includeInEntry: true },
+  ],
+});

@@ -1,0 +1,91 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity, spacing, useThemeColors } from '@/theme';
+
+import { Artwork, type ArtworkImage } from './Artwork';
+import { OfflineBanner } from './OfflineBanner';
+import { PlaceholderBlock, PlaceholderGroup } from './Placeholder';
+
+const IMAGE_HEIGHT = 270;
+/** How far the content reaches into the faded end of the image. */
+const CONTENT_OVERLAP = 52;
+
+interface DetailHeroProps {
+  image?: ArtworkImage | null;
+  seed: string;
+  name: string;
+  children: ReactNode;
+}
+
+/** The top of a detail screen: a photo that fades into the background, then `children`. */
+export function DetailHero({ image, seed, name, children }: DetailHeroProps): ReactNode {
+  const { background } = useThemeColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View>
+      <View style={{ height: insets.top + IMAGE_HEIGHT }}>
+        <Artwork image={image} seed={seed} name={name} />
+        <LinearGradient
+          // The first stop keeps the status bar legible in both themes.
+          colors={[
+            applyOpacity(background, 0.55),
+            applyOpacity(background, 0),
+            applyOpacity(background, 0),
+            applyOpacity(background, 0.82),
+            background,
+          ]}
+          locations={[0, 0.24, 0.5, 0.84, 1]}
+          style={[StyleSheet.absoluteFill, styles.fade]}
+        />
+      </View>
+      <View style={styles.content}>{children}</View>
+      <OfflineBanner />
+    </View>
+  );
+}
+
+export function DetailHeroPlaceholder(): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <PlaceholderGroup>
+      <PlaceholderBlock
+        height={insets.top + IMAGE_HEIGHT - CONTENT_OVERLAP}
+        style={styles.imagePlaceholder}
+      />
+      <View style={styles.placeholderLines}>
+        <PlaceholderBlock width="65%" height={32} />
+        <PlaceholderBlock width="45%" height={16} />
+        <PlaceholderBlock width="55%" height={16} />
+      </View>
+    </PlaceholderGroup>
+  );
+}
+
+interface HeroScroll {
+  /** True once the hero's title has scrolled under the header. */
+  isHeroHidden: boolean;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+}
+
+export function useHeroScroll(): HeroScroll {
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+
+  return {
+    isHeroHidden,
+    onScroll: (event) =>
+      setIsHeroHidden(event.nativeEvent.contentOffset.y > IMAGE_HEIGHT - CONTENT_OVERLAP * 2),
+  };
+}
+
+const styles = StyleSheet.create({
+  // The extra point covers the rounding gap under a fractional image height.
+  fade: { bottom: -1 },
+  content: { marginTop: -CONTENT_OVERLAP, paddingHorizontal: spacing.lg, gap: spacing.md },
+  imagePlaceholder: { borderRadius: 0 },
+  placeholderLines: { padding: spacing.lg, gap: spacing.md },
+});

@@ -1,0 +1,3 @@
+export function CheckInTasks(): null {
+  return null;
+}

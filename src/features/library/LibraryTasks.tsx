@@ -1,0 +1,3 @@
+export function LibraryTasks(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { AccountServices } from '@/services/groups/account';
+
+export const accountAdapters: AccountServices = {};

@@ -1,0 +1,3 @@
+import type { DocumentServices } from '@/services/groups/document';
+
+export const documentAdapters: DocumentServices = {};

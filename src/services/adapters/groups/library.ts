@@ -1,0 +1,3 @@
+import type { LibraryServices } from '@/services/groups/library';
+
+export const libraryAdapters: LibraryServices = {};

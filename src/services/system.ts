@@ -1,0 +1,21 @@
+export interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface DialogService {
+  confirm(request: ConfirmationRequest): Promise<boolean>;
+}
+
+export interface SystemService {
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  shareLink(link: { title: string; url: string }): Promise<void>;
+  /** Opens the system share sheet for a file on the device. */
+  shareFile(file: { uri: string; mimeType: string }): Promise<void>;
+  clearImageCache(): Promise<void>;
+}

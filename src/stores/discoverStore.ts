@@ -1,0 +1,3 @@
+import { createPersistedStore } from './createPersistedStore';
+
+export const useDiscoverStore = createPersistedStore({ name: 'discover', version: 1 }, {});
