@@ -43,10 +43,10 @@ async def insert_notes(
         {
             "user_id": user_id,
             "event_id": event_id,
-            "text": text,
+            "text": note,
             "history_import_id": history_import_id,
         }
-        for event_id, text in texts_by_event_id.items()
+        for event_id, note in texts_by_event_id.items()
     ]
     if rows:
         await db_session.execute(insert(EventNote).on_conflict_do_nothing(), rows)

@@ -3,17 +3,37 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, Select, Subquery, exists, func, null, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    DateTime,
+    FromClause,
+    Select,
+    Subquery,
+    Uuid,
+    bindparam,
+    exists,
+    func,
+    null,
+    select,
+    union_all,
+)
 
 from houselights.attendance.models import SeenArtist, SelfReportedAttendance
 from houselights.checkins.models import CheckIn
 from houselights.events.models import Event, EventArtist
 
+UserId = UUID | BindParameter[UUID]
+
+# Parameters of the statements that are cached, because building one takes longer than running it.
+USER_ID = bindparam("user_id", type_=Uuid)
+EVENT_IDS = bindparam("event_ids", type_=ARRAY(Uuid))
+
 LOCAL_START = func.timezone(Event.time_zone, Event.starts_at, type_=DateTime)
 """`Event.starts_at` as a naive timestamp in the venue's time zone."""
 
 
-def select_attendance_sources(user_id: UUID) -> list[Select[Any]]:
+def select_attendance_sources(user_id: UserId) -> list[Select[Any]]:
     """Return disjoint selects of `(event_id, starts_at, checkin_method)`.
 
     Each one can be read in date order from an index, which their union cannot.
@@ -34,12 +54,12 @@ def select_attendance_sources(user_id: UUID) -> list[Select[Any]]:
     return [checkins, self_reports]
 
 
-def select_attended_events(user_id: UUID) -> Subquery:
+def select_attended_events(user_id: UserId) -> Subquery:
     """One row per event: `event_id`, `starts_at`, and `checkin_method` (NULL if self-reported)."""
     return union_all(*select_attendance_sources(user_id)).subquery()
 
 
-def select_seen_artists(user_id: UUID, attended: Subquery | None = None) -> Subquery:
+def select_seen_artists(user_id: UserId, attended: FromClause | None = None) -> Subquery:
     """One row per event and artist: `event_id`, `starts_at`, `artist_id`.
 
     `attended` narrows the events, and has the columns of `select_attended_events`.

@@ -4,18 +4,13 @@ from uuid import UUID
 from pydantic import Field
 
 from houselights.core.schemas import Schema
-from houselights.events.schemas import ArtistCard, EventCard, Picture
-from houselights.media.models import MediaKind
-
-
-class CatalogueThumbnail(Picture):
-    id: UUID
-    kind: MediaKind
+from houselights.events.schemas import ArtistCard, EventCard
+from houselights.media.schemas import MediaPreview
 
 
 class OwnMedia(Schema):
     count: int = 0
-    thumbnails: list[CatalogueThumbnail] = Field(default_factory=list)
+    thumbnails: list[MediaPreview] = Field(default_factory=list)
 
 
 class CatalogueMilestone(Schema):

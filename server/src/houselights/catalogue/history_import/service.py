@@ -15,6 +15,7 @@ from houselights.catalogue.history_import.loading import ResolvedEvent
 from houselights.catalogue.history_import.planning import PlannedEvent, plan_import
 from houselights.catalogue.history_import.queries import list_imported_events
 from houselights.catalogue.history_import.schemas import HistoryImportResult, HistoryUndoResult
+from houselights.core.query_plans import reuse_query_plans
 from houselights.core.text import normalize_name
 from houselights.events.artist_service import find_or_create_artists
 from houselights.events.models import EventStatus
@@ -42,6 +43,7 @@ async def commit_import(
     if not any(planned.is_added or planned.added_note for planned in plan):
         return HistoryImportResult(id=None, added_event_count=0)
 
+    await reuse_query_plans(db_session)
     added_events = [
         *await _create_private_events(db_session, user_id, plan, now),
         *await _resolve_matched_events(db_session, plan),
@@ -77,6 +79,7 @@ async def undo_import(
     used_ids = [event_id for event_id, is_in_use in events if is_in_use]
     unused_ids = [event_id for event_id, is_in_use in events if not is_in_use]
     await attendance_service.detach_from_imports(db_session, user_id, used_ids)
+    await reuse_query_plans(db_session)
     await delete_private_events(db_session, user_id, unused_ids)
     await import_service.delete_history_import(db_session, import_id)
     return HistoryUndoResult(removed_event_count=len(unused_ids))
