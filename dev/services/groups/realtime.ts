@@ -1,3 +1,11 @@
 import type { RealtimeServices } from '@/services/groups/realtime';
 
-export const realtimeFakes: RealtimeServices = {};
+import { fakePush } from '../fakePush';
+import { fakeReminders } from '../fakeReminders';
+import { fakeWebSocket } from '../fakeWebSocket';
+
+export const realtimeFakes: RealtimeServices = {
+  push: fakePush,
+  reminders: fakeReminders,
+  webSocket: fakeWebSocket,
+};

@@ -1,0 +1,1 @@
+export { CheckInSuccessScreen as default } from '@/screens/CheckInSuccessScreen';
