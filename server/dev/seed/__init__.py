@@ -22,7 +22,7 @@ async def seed_database(context: AppContext) -> None:
         events.append(await archive.create_live_event(db_session, now))
         await create_favorites(db_session, events, members, now)
         attendees = checkins.plan_attendees(events, members, now)
-        await checkins.create_checkins(db_session, attendees)
+        await checkins.create_checkins(db_session, attendees, members.veteran_id)
 
     media_plans = [
         *media.plan_fan_media(attendees, members.veteran_id, now),

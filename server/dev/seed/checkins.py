@@ -11,10 +11,10 @@ from dev.seed.planner import RECENT_DAY_COUNT, Audience, get_popularity
 from houselights.accounts.models import Role
 from houselights.accounts.sessions import AuthenticatedUser
 from houselights.checkins.schemas import CheckInRequest
-from houselights.checkins.service import create_location_checkin
+from houselights.checkins.service import create_location_checkin, create_media_checkin
 
 LIVE_FAN_COUNT = 42
-# Long enough to fly between any two demo cities, so that no check-in is refused.
+# Long enough to fly between any two demo cities.
 MIN_TIME_BETWEEN_EVENTS = timedelta(hours=20)
 
 Attendees = dict[DemoEvent, list[UUID]]
@@ -24,7 +24,7 @@ def get_fan_count(event: DemoEvent, now: datetime) -> int:
     if event.plan.schedule.ends_at > now:
         return LIVE_FAN_COUNT
     is_recent = now - event.plan.schedule.starts_at <= timedelta(days=RECENT_DAY_COUNT)
-    return 1 + round(get_popularity(event.plan.artist_names[0]) * (44 if is_recent else 12))
+    return 1 + round(get_popularity(event.plan.artist_names[0]) * (30 if is_recent else 3))
 
 
 def rank_fans(fan_ids: Sequence[UUID], artist_name: str, random: Random) -> list[UUID]:
@@ -57,11 +57,22 @@ def plan_attendees(events: Sequence[DemoEvent], members: DemoMembers, now: datet
     return attendees
 
 
-async def create_checkins(db_session: AsyncSession, attendees: Attendees) -> None:
+async def create_checkins(db_session: AsyncSession, attendees: Attendees, veteran_id: UUID) -> None:
+    """Fans get media check-ins, which take fewer statements than the veteran's location ones."""
+    veteran = AuthenticatedUser(veteran_id, Role.MEMBER, session_id=uuid4())
     for event, user_ids in attendees.items():
         venue = VENUES[event.plan.venue_name]
         starts_at = event.plan.schedule.starts_at
-        request = CheckInRequest(lat=venue.lat, lng=venue.lng, captured_at=starts_at)
         for user_id in user_ids:
-            user = AuthenticatedUser(user_id, Role.MEMBER, session_id=uuid4())
-            await create_location_checkin(db_session, user, event.id, request, starts_at)
+            if user_id == veteran_id:
+                request = CheckInRequest(lat=venue.lat, lng=venue.lng, captured_at=starts_at)
+                await create_location_checkin(db_session, veteran, event.id, request, starts_at)
+            else:
+                await create_media_checkin(
+                    db_session,
+                    user_id,
+                    event.id,
+                    attended_at=starts_at,
+                    distance_m=0,
+                    now=starts_at,
+                )

@@ -13,7 +13,7 @@ from houselights.events.queries import MemberViewer
 from houselights.events.service import lock_events, set_event_status
 from houselights.favorites.service import follow_artist, save_event
 
-FOLLOWS_PER_FAN = 4
+FOLLOWS_PER_FAN = 2
 VETERAN_ARTIST_NAMES = (*ARTIST_NAMES[:5], "Kōri Sato", "夜光列車", "Moth & Lantern")
 VETERAN_SAVED_EVENT_COUNT = 6
 

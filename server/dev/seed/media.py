@@ -12,6 +12,7 @@ from dev.seed.catalog import ARTIST_NAMES, VENUES
 from dev.seed.checkins import Attendees
 from dev.seed.planner import RECENT_DAY_COUNT
 from houselights.context import AppContext
+from houselights.events.models import EventType
 from houselights.media.import_schemas import UploadFields
 from houselights.media.schemas import MediaUpdate
 from houselights.media.service import update_items
@@ -61,7 +62,7 @@ def plan_fan_media(attendees: Attendees, veteran_id: UUID, now: datetime) -> Ite
         elif now - schedule.starts_at <= timedelta(days=RECENT_DAY_COUNT):
             item_count = 1 + len(fan_ids) // 5
         else:
-            item_count = int(len(event.plan.artist_names) > 3)
+            item_count = int(event.plan.type is EventType.FESTIVAL)
         for index in range(item_count if fan_ids else 0):
             is_video = is_live and index == VIDEO_INDEX
             yield plan_item(fan_ids[index // 2], event, index, is_shared=True, is_video=is_video)

@@ -1,8 +1,9 @@
 from datetime import datetime
-from typing import Literal
+from functools import cache
+from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, union
+from sqlalchemy import Select, bindparam, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.attendance.models import SeenArtist, SelfReportedAttendance
@@ -24,7 +25,11 @@ from houselights.events.models import (
     EventStatus,
     Venue,
 )
-from houselights.events.queries import Viewer, build_venue_visibility_filter
+from houselights.events.queries import (
+    Viewer,
+    build_venue_visibility_filter,
+    build_viewer_parameters,
+)
 from houselights.events.schemas import Picture, VenueSummary
 from houselights.events.service import resolve_event
 from houselights.favorites.queries import build_artist_access_filter, build_followed_filter
@@ -40,12 +45,18 @@ def build_share_url(public_url: str, resource_name: ResourceName, resource_id: U
     return f"{public_url}/links/{resource_name}/{resource_id}"
 
 
+@cache
+def select_event_detail(has_viewer: bool) -> Select[Any]:
+    return select_viewer_event_cards(has_viewer).where(Event.id == bindparam("event_id"))
+
+
 async def get_event_detail(
     db_session: AsyncSession, event_id: UUID, viewer: Viewer | None, now: datetime, public_url: str
 ) -> EventDetail:
     event = await resolve_event(db_session, event_id, viewer)
     result = await db_session.execute(
-        select_viewer_event_cards(viewer, now).where(Event.id == event.id)
+        select_event_detail(viewer is not None),
+        {"event_id": event.id, "now": now, **build_viewer_parameters(viewer)},
     )
     row = result.one_or_none()
     if row is None:

@@ -1,17 +1,22 @@
 """The dated event lists of an artist, a venue and a member."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.discovery.schemas import Segment, ViewerEventCard
 from houselights.discovery.segments import (
+    FETCH_LIMIT,
+    NOW,
     EventKey,
-    build_after_key_filter,
+    build_after_last_event_filter,
     build_segment_filter,
     build_segment_order,
 )
@@ -21,8 +26,8 @@ from houselights.discovery.viewer_queries import (
     select_viewer_event_cards,
 )
 from houselights.events.models import PUBLIC_STATUSES, Event, EventArtist
-from houselights.events.queries import Viewer, build_event_visibility_filter
-from houselights.favorites.models import SavedEvent
+from houselights.events.queries import IS_VISIBLE_EVENT, VIEWER_ID, Viewer, build_viewer_parameters
+from houselights.favorites.queries import build_saved_filter
 
 MISSED_EVENTS_PERIOD = timedelta(days=365)
 
@@ -36,34 +41,73 @@ class EventListRequest:
     public_url: str
 
 
-def select_event_keys(request: EventListRequest) -> Select[EventKey]:
-    return select(Event.starts_at, Event.id).where(
-        build_segment_filter(request.segment, request.now, Event)
+# Selects the (starts_at, event_id) of every event in a list.
+KeySelector = Callable[[Segment], Select[EventKey]]
+
+
+def select_event_keys(segment: Segment) -> Select[EventKey]:
+    return select(Event.starts_at, Event.id).where(build_segment_filter(segment, Event))
+
+
+def select_artist_event_keys(segment: Segment) -> Select[EventKey]:
+    return select(EventArtist.starts_at, EventArtist.event_id).where(
+        EventArtist.artist_id == bindparam("artist_id"),
+        EventArtist.status.in_(PUBLIC_STATUSES),
+        build_segment_filter(segment, EventArtist),
+    )
+
+
+def select_venue_event_keys(segment: Segment) -> Select[EventKey]:
+    return select_event_keys(segment).where(
+        Event.venue_id == bindparam("venue_id"), Event.status.in_(PUBLIC_STATUSES)
+    )
+
+
+def select_saved_event_keys(segment: Segment) -> Select[EventKey]:
+    return select_event_keys(segment).where(build_saved_filter(VIEWER_ID), IS_VISIBLE_EVENT)
+
+
+def select_missed_event_keys(segment: Segment) -> Select[EventKey]:
+    return select_event_keys(segment).where(
+        build_missed_filter(VIEWER_ID, NOW, since=NOW - MISSED_EVENTS_PERIOD)
+    )
+
+
+@cache
+def select_event_page(
+    select_keys: KeySelector, segment: Segment, has_viewer: bool, has_cursor: bool
+) -> Select[Any]:
+    """Limit the keys first, so that cards are built for one page only."""
+    keys = select_keys(segment)
+    starts_at, event_id = keys.selected_columns
+    if has_cursor:
+        keys = keys.where(build_after_last_event_filter(segment, (starts_at, event_id)))
+    keys = keys.order_by(*build_segment_order(segment, (starts_at, event_id)))
+    page_keys = keys.limit(FETCH_LIMIT).subquery()
+    return (
+        select_viewer_event_cards(has_viewer)
+        .join(page_keys, page_keys.c[1] == Event.id)
+        .order_by(*build_segment_order(segment, (Event.starts_at, Event.id)))
     )
 
 
 async def fetch_event_page(
-    db_session: AsyncSession, keys: Select[EventKey], request: EventListRequest
+    db_session: AsyncSession, select_keys: KeySelector, request: EventListRequest, **ids: UUID
 ) -> Page[ViewerEventCard]:
-    """Page through `keys`, rows of (starts_at, event_id), and build cards for that page only."""
-    segment, page = request.segment, request.page
-    starts_at, event_id = keys.selected_columns
-    if last_key := page.decode_key(EventKey):
-        keys = keys.where(build_after_key_filter(segment, (starts_at, event_id), last_key))
-    page_keys = (
-        keys.order_by(*build_segment_order(segment, (starts_at, event_id)))
-        .limit(page.fetch_limit)
-        .subquery()
+    page, viewer = request.page, request.viewer
+    parameters = {"now": request.now, "fetch_limit": page.fetch_limit, **ids}
+    parameters.update(build_viewer_parameters(viewer))
+    last_key = page.decode_key(EventKey)
+    if last_key is not None:
+        parameters["last_starts_at"], parameters["last_event_id"] = last_key
+    statement = select_event_page(
+        select_keys, request.segment, viewer is not None, last_key is not None
     )
-    result = await db_session.execute(
-        select_viewer_event_cards(request.viewer, request.now)
-        .join(page_keys, page_keys.c[1] == Event.id)
-        .order_by(*build_segment_order(segment, (Event.starts_at, Event.id)))
-    )
+    result = await db_session.execute(statement, parameters)
     return build_page(
         result.all(),
         page,
-        build_item=lambda row: build_viewer_event_card(row, request.viewer, request.public_url),
+        build_item=lambda row: build_viewer_event_card(row, viewer, request.public_url),
         get_key=lambda row: (row.starts_at, row.id),
     )
 
@@ -71,38 +115,24 @@ async def fetch_event_page(
 async def list_artist_events(
     db_session: AsyncSession, artist_id: UUID, request: EventListRequest
 ) -> Page[ViewerEventCard]:
-    keys = select(EventArtist.starts_at, EventArtist.event_id).where(
-        EventArtist.artist_id == artist_id,
-        EventArtist.status.in_(PUBLIC_STATUSES),
-        build_segment_filter(request.segment, request.now, EventArtist),
+    return await fetch_event_page(
+        db_session, select_artist_event_keys, request, artist_id=artist_id
     )
-    return await fetch_event_page(db_session, keys, request)
 
 
 async def list_venue_events(
     db_session: AsyncSession, venue_id: UUID, request: EventListRequest
 ) -> Page[ViewerEventCard]:
-    keys = select_event_keys(request).where(
-        Event.venue_id == venue_id, Event.status.in_(PUBLIC_STATUSES)
-    )
-    return await fetch_event_page(db_session, keys, request)
+    return await fetch_event_page(db_session, select_venue_event_keys, request, venue_id=venue_id)
 
 
 async def list_saved_events(
-    db_session: AsyncSession, user_id: UUID, request: EventListRequest
+    db_session: AsyncSession, request: EventListRequest
 ) -> Page[ViewerEventCard]:
-    keys = (
-        select_event_keys(request)
-        .join(SavedEvent, SavedEvent.event_id == Event.id)
-        .where(SavedEvent.user_id == user_id, build_event_visibility_filter(request.viewer))
-    )
-    return await fetch_event_page(db_session, keys, request)
+    return await fetch_event_page(db_session, select_saved_event_keys, request)
 
 
 async def list_missed_events(
-    db_session: AsyncSession, user_id: UUID, request: EventListRequest
+    db_session: AsyncSession, request: EventListRequest
 ) -> Page[ViewerEventCard]:
-    keys = select_event_keys(request).where(
-        build_missed_filter(user_id, request.now, since=request.now - MISSED_EVENTS_PERIOD)
-    )
-    return await fetch_event_page(db_session, keys, request)
+    return await fetch_event_page(db_session, select_missed_event_keys, request)

@@ -10,7 +10,9 @@ from sqlalchemy.orm import aliased
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.discovery.schemas import Segment, TrendingArtist
 from houselights.discovery.segments import (
-    build_after_key_filter,
+    FETCH_LIMIT,
+    NOW,
+    build_after_last_event_filter,
     build_segment_filter,
     build_segment_order,
 )
@@ -42,18 +44,14 @@ def build_from_artist_filter(artist_id: ColumnElement[UUID]) -> ColumnElement[bo
 
 @cache
 def select_popular_events(segment: Segment, has_cursor: bool) -> Select[Any]:
-    """Built once per variant, because building it costs more than running it.
-
-    An event is listed under its headliner only, so it appears once across all pages.
-    """
-    now = bindparam("now", type_=Event.starts_at.type)
+    """An event is listed under its headliner only, so it appears once across all pages."""
     entries = (
         select(EventArtist.starts_at, EventArtist.event_id)
         .where(
             EventArtist.artist_id == Artist.id,
             EventArtist.position == 0,
             EventArtist.status == EventStatus.PUBLISHED,
-            build_segment_filter(segment, now, EventArtist),
+            build_segment_filter(segment, EventArtist),
         )
         .order_by(*build_segment_order(segment, (EventArtist.starts_at, EventArtist.event_id)))
         .limit(MAX_EVENTS_PER_ARTIST)
@@ -65,21 +63,17 @@ def select_popular_events(segment: Segment, has_cursor: bool) -> Select[Any]:
         .join(entries, true())
         .where(Artist.is_public)
         .order_by(*TREND_ORDER, *build_segment_order(segment, entry_columns))
-        .limit(bindparam("fetch_limit"))
+        .limit(FETCH_LIMIT)
     )
     if segment is Segment.UPCOMING:
-        keys = keys.where(Artist.last_event_ends_at >= now)
+        keys = keys.where(Artist.last_event_ends_at >= NOW)
     if has_cursor:
         last_artist_id = bindparam("last_artist_id", type_=Artist.id.type)
-        last_key = tuple_(
-            bindparam("last_starts_at", type_=Event.starts_at.type),
-            bindparam("last_event_id", type_=Event.id.type),
-        )
         keys = keys.where(
             build_from_artist_filter(last_artist_id),
             or_(
                 Artist.id != last_artist_id,
-                build_after_key_filter(segment, entry_columns, last_key),
+                build_after_last_event_filter(segment, entry_columns),
             ),
         )
     page_keys = keys.subquery()

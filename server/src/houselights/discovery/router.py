@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from houselights.accounts.dependencies import CurrentUser, OptionalUser
+from houselights.accounts.dependencies import CurrentUser, OptionalUser, require_user
 from houselights.context import Context, CurrentTime, DatabaseSession
 from houselights.core.errors import InvalidRequestError
 from houselights.core.geo import Position
@@ -142,11 +142,11 @@ async def list_venue_events(
     return await event_list_service.list_venue_events(db_session, venue_id, request)
 
 
-@router.get("/me/saved-events")
+@router.get("/me/saved-events", dependencies=[Depends(require_user)])
 async def list_saved_events(
-    user: CurrentUser, request: EventListQuery, db_session: DatabaseSession
+    request: EventListQuery, db_session: DatabaseSession
 ) -> Page[ViewerEventCard]:
-    return await event_list_service.list_saved_events(db_session, user.id, request)
+    return await event_list_service.list_saved_events(db_session, request)
 
 
 @router.get("/me/missed-events")
@@ -159,7 +159,7 @@ async def list_missed_events(
 ) -> Page[ViewerEventCard]:
     """Followed artists' events of the last year that the member did not attend, latest first."""
     request = EventListRequest(Segment.PAST, page, user, now, context.settings.public_url)
-    return await event_list_service.list_missed_events(db_session, user.id, request)
+    return await event_list_service.list_missed_events(db_session, request)
 
 
 @router.get("/me/followed-artists")

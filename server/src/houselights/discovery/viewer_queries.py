@@ -10,14 +10,16 @@ from houselights.attendance.models import SelfReportedAttendance
 from houselights.checkins.models import CheckIn
 from houselights.core.schemas import MIN_TIMESTAMP
 from houselights.discovery.schemas import ViewerEventCard
+from houselights.discovery.segments import NOW
 from houselights.events.cards import build_event_card_fields, select_event_cards
 from houselights.events.geofence import WINDOW_MARGIN
 from houselights.events.models import Event, EventArtist, EventStatus
-from houselights.events.queries import Viewer
+from houselights.events.queries import VIEWER_ID, Viewer
 from houselights.favorites.models import Follow
 from houselights.favorites.queries import build_saved_filter
 
 UserId = UUID | SQLColumnExpression[UUID]
+Time = datetime | ColumnElement[datetime]
 
 
 def select_checkin_method(user_id: UserId) -> Select[Any]:
@@ -39,7 +41,7 @@ def build_self_reported_filter(user_id: UserId) -> ColumnElement[bool]:
 
 
 def build_missed_filter(
-    user_id: UserId, now: datetime, since: datetime = MIN_TIMESTAMP
+    user_id: UserId, now: Time, since: Time = MIN_TIMESTAMP
 ) -> ColumnElement[bool]:
     """Match a followed artist's events whose window has closed without the member attending."""
     has_followed_artist = (
@@ -57,14 +59,15 @@ def build_missed_filter(
     )
 
 
-def select_viewer_event_cards(viewer: Viewer | None, now: datetime) -> Select[Any]:
-    if viewer is None:
+def select_viewer_event_cards(has_viewer: bool) -> Select[Any]:
+    """The statement takes the parameters `viewer_id` and `now`."""
+    if not has_viewer:
         return select_event_cards()
     return select_event_cards().add_columns(
-        build_saved_filter(viewer.id).label("is_saved"),
-        select_checkin_method(viewer.id).label("checkin_method"),
-        build_self_reported_filter(viewer.id).label("has_self_reported_attendance"),
-        build_missed_filter(viewer.id, now).label("is_missed"),
+        build_saved_filter(VIEWER_ID).label("is_saved"),
+        select_checkin_method(VIEWER_ID).label("checkin_method"),
+        build_self_reported_filter(VIEWER_ID).label("has_self_reported_attendance"),
+        build_missed_filter(VIEWER_ID, NOW).label("is_missed"),
     )
 
 

@@ -2,10 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Protocol
+from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import Boolean, ColumnElement, Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.events.models import (
@@ -39,14 +39,23 @@ class MemberViewer:
     is_moderator: bool = False
 
 
-def build_event_visibility_filter(viewer: Viewer | None) -> ColumnElement[bool]:
-    is_public = Event.status.in_(PUBLIC_STATUSES)
+# For statements that are built once. `build_viewer_parameters` supplies the values.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+IS_VISIBLE_EVENT = or_(
+    Event.status.in_(PUBLIC_STATUSES),
+    and_(Event.created_by == VIEWER_ID, Event.status != EventStatus.MERGED),
+    and_(bindparam("is_moderator", type_=Boolean), Event.status.in_(REVIEW_STATUSES)),
+)
+
+
+def build_viewer_parameters(viewer: Viewer | None) -> dict[str, Any]:
     if viewer is None:
-        return is_public
-    is_own = and_(Event.created_by == viewer.id, Event.status != EventStatus.MERGED)
-    if viewer.is_moderator:
-        return or_(is_public, is_own, Event.status.in_(REVIEW_STATUSES))
-    return or_(is_public, is_own)
+        return {"viewer_id": None, "is_moderator": False}
+    return {"viewer_id": viewer.id, "is_moderator": viewer.is_moderator}
+
+
+def build_event_visibility_filter(viewer: Viewer | None) -> ColumnElement[bool]:
+    return IS_VISIBLE_EVENT.unique_params(build_viewer_parameters(viewer))
 
 
 def build_artist_visibility_filter(viewer: Viewer | None) -> ColumnElement[bool]:

@@ -1,10 +1,11 @@
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import asdict, dataclass
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, func, or_, select, update
+from sqlalchemy import Select, bindparam, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -12,7 +13,12 @@ from houselights.core.bulk import build_any_filter, insert_rows
 from houselights.core.text import normalize_name
 from houselights.events.errors import EventNotFoundError
 from houselights.events.models import Artist, Event, EventArtist, EventStatus, EventType, Venue
-from houselights.events.queries import Viewer, build_event_visibility_filter, get_lineup_artist_ids
+from houselights.events.queries import (
+    IS_VISIBLE_EVENT,
+    Viewer,
+    build_viewer_parameters,
+    get_lineup_artist_ids,
+)
 from houselights.events.schedule import Schedule
 from houselights.events.venue_service import delete_unused_venues
 
@@ -32,6 +38,19 @@ class EventDraft:
         return list(dict.fromkeys(self.artist_ids))
 
 
+@cache
+def select_resolvable_event(lock: bool) -> Select[tuple[Event]]:
+    """Built once per variant, because every check-in runs it."""
+    statement = (
+        select(Event)
+        .options(joinedload(Event.venue))
+        .where(Event.id == bindparam("event_id"))
+        .where(or_(Event.status == EventStatus.MERGED, IS_VISIBLE_EVENT))
+        .execution_options(populate_existing=True)
+    )
+    return statement.with_for_update(read=True, key_share=True, of=Event) if lock else statement
+
+
 async def resolve_event(
     db_session: AsyncSession, event_id: UUID, viewer: Viewer | None, *, lock: bool = False
 ) -> Event:
@@ -40,16 +59,11 @@ async def resolve_event(
     `lock` takes FOR KEY SHARE, which makes a concurrent merge, status change or time change wait
     for the caller's transaction. A missing event and a hidden one raise the same error.
     """
-    statement = (
-        select(Event)
-        .options(joinedload(Event.venue))
-        .where(or_(Event.status == EventStatus.MERGED, build_event_visibility_filter(viewer)))
-        .execution_options(populate_existing=True)
-    )
-    if lock:
-        statement = statement.with_for_update(read=True, key_share=True, of=Event)
+    statement = select_resolvable_event(lock)
     while True:
-        event = await db_session.scalar(statement.where(Event.id == event_id))
+        event = await db_session.scalar(
+            statement, {"event_id": event_id, **build_viewer_parameters(viewer)}
+        )
         if event is None:
             raise EventNotFoundError
         if event.merged_into_id is None:

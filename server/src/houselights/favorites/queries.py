@@ -7,7 +7,7 @@ from houselights.events.queries import Viewer, build_artist_visibility_filter
 from houselights.favorites.models import Follow, SavedEvent
 
 
-def build_saved_filter(user_id: UUID) -> ColumnElement[bool]:
+def build_saved_filter(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     """Match the `event` rows that the member saved."""
     return (
         exists()
