@@ -4,8 +4,10 @@ import pytest
 from sqlalchemy import func, select, update
 from typer.testing import CliRunner
 
+from houselights.accounts.models import User
 from houselights.cli import app
 from houselights.events.models import Artist, Event, EventArtist, EventStatus, Venue
+from houselights.notifications.models import Notification
 from tests.factories.events import BERLIN
 from tests.factories.media_items import build_unique_photo, post_media
 
@@ -102,6 +104,17 @@ def test_import_matches_a_stored_unmatched_photo(import_csv, member_client):
     import_csv(build_csv({}))
 
     assert member_client.get("/me").json()["checkinCount"] == 1
+
+
+def test_import_notifies_a_follower_who_lives_nearby(
+    import_csv, member_client, artist, past_concert, execute_sql
+):
+    member_client.put(f"/artists/{artist.id}/follow")
+    execute_sql(update(User).values(home_city="Berlin", home_lat=BERLIN.lat, home_lng=BERLIN.lng))
+
+    import_csv(build_csv({"starts_at": "2100-07-12 20:00", "ends_at": ""}))
+
+    assert execute_sql(select(Notification.title)).scalar_one().endswith("Afterglow Tour")
 
 
 def test_matinee_and_evening_show_are_two_events(import_csv, count_rows):

@@ -7,12 +7,15 @@ from typing import Annotated
 import typer
 
 from houselights.commands.runner import exit_with_error, run_with_database
+from houselights.core.bulk import build_any_filter
 from houselights.core.clock import SystemClock
 from houselights.core.database import Database
 from houselights.core.tabular.dates import AmbiguousDateOrderError, DateOrder
 from houselights.core.tabular.reader import TableError
+from houselights.discovery.alerts import notify_nearby_followers
 from houselights.events import import_service
 from houselights.events.csv_parser import EventRow, SkippedRow, parse_event_file
+from houselights.events.models import Event
 from houselights.media.match_service import rematch_unmatched_items
 
 BATCH_SIZE = 1_000
@@ -30,6 +33,8 @@ async def import_batches(rows: Sequence[EventRow], database: Database) -> list[S
                 db_session, rows[start : start + BATCH_SIZE], now
             )
             await rematch_unmatched_items(db_session, result.created_event_ids, now)
+            is_created = build_any_filter(Event.id, result.created_event_ids)
+            await notify_nearby_followers(db_session, is_created, now)
         for number in result.known_row_numbers:
             known_rows.append(SkippedRow(number, "the event is already in the archive"))
     return known_rows
