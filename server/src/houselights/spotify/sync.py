@@ -96,12 +96,14 @@ async def _apply_artists(
 ) -> None:
     now = context.adapters.clock.now()
     async with context.database.transaction() as db_session:
-        current_link = await _lock_current_link(db_session, link)
-        if current_link is None:
-            return
+        # Committed separately, so that the sync never holds an artist and a member lock at once.
         artist_ids = await artist_service.find_or_create_spotify_artists(
             db_session, {artist.id: artist.name for artist in artists}
         )
+    async with context.database.transaction() as db_session:
+        current_link = await _lock_current_link(db_session, link)
+        if current_link is None:
+            return
         await favorites_service.replace_spotify_follows(db_session, link.user_id, artist_ids, now)
         await accounts_service.set_spotify_linked(db_session, link.user_id, True)
         current_link.state = SpotifyLinkState.LINKED
