@@ -9,6 +9,7 @@ import { applyFakeNetwork } from '../services/fakeNetwork';
 import { previewLibraryServices } from './previewLibraryServices';
 import { PreviewStack } from './PreviewStack';
 import { PreviewTabs } from './PreviewTabs';
+import { previewWebSocket } from './previewWebSocket';
 
 const browserStorage: KeyValueStorage = {
   getItem: async (key) => localStorage.getItem(key),
@@ -21,6 +22,7 @@ export const previewServices: Services = {
   ...previewLibraryServices,
   http: { baseUrl: API_BASE_URL, adapter: applyFakeNetwork(getAdapter('xhr')) },
   keyValueStorage: browserStorage,
+  webSocket: previewWebSocket,
   secureStorage: browserStorage,
   navigation: { StackNavigator: PreviewStack, TabNavigator: PreviewTabs },
 };

@@ -18,5 +18,6 @@ export const fakeSystem: SystemService = {
   openUrl: (url) => recordCall({ method: 'openUrl', argument: url }),
   shareLink: ({ url }) => recordCall({ method: 'shareLink', argument: url }),
   shareFile: ({ uri }) => recordCall({ method: 'shareFile', argument: uri }),
+  shareViewAsImage: () => recordCall({ method: 'shareViewAsImage' }),
   clearImageCache: () => recordCall({ method: 'clearImageCache' }),
 };

@@ -1,3 +1,5 @@
+import type { ViewInstance } from 'react-native';
+
 export interface ConfirmationRequest {
   title: string;
   message: string;
@@ -17,5 +19,7 @@ export interface SystemService {
   shareLink(link: { title: string; url: string }): Promise<void>;
   /** Opens the system share sheet for a file on the device. */
   shareFile(file: { uri: string; mimeType: string }): Promise<void>;
+  /** Renders `view` to a PNG file and opens the system share sheet for it. */
+  shareViewAsImage(view: ViewInstance): Promise<void>;
   clearImageCache(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import * as Sharing from 'expo-sharing';
 import { Alert, Linking, Platform, Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
 import { i18n } from '@/i18n';
 import type { DialogService, SystemService } from '@/services/system';
@@ -41,6 +42,12 @@ export const deviceSystem: SystemService = {
     );
   },
   shareFile: ({ uri, mimeType }) => Sharing.shareAsync(uri, { mimeType }),
+  async shareViewAsImage(view) {
+    const uri = await captureRef(view, { format: 'png' });
+    // iOS returns a path with no scheme, which the share sheet refuses.
+    const fileUri = uri.startsWith('/') ? `file://${uri}` : uri;
+    await Sharing.shareAsync(fileUri, { mimeType: 'image/png', UTI: 'public.png' });
+  },
   async clearImageCache() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },

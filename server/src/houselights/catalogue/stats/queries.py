@@ -16,12 +16,8 @@ LOCAL_YEAR = extract("year", LOCAL_START).cast(Integer)
 
 def select_attended_events_of_year(user_id: UUID, year: int) -> Subquery:
     attended = select_attended_events(user_id)
-    return (
-        select(attended)
-        .join(Event, Event.id == attended.c.event_id)
-        .where(year == LOCAL_YEAR)
-        .subquery()
-    )
+    events = select(attended).join(Event, Event.id == attended.c.event_id)
+    return events.where(LOCAL_YEAR.in_([year])).subquery()
 
 
 async def count_events_by_date_field(
