@@ -1,7 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { getCatalogueSummaryOptions, getGalleryCountsOptions } from '@/api/generated';
+import { useScreenQuery } from '@/api/queries';
+import { HeaderButton } from '@/components/HeaderButton';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { useCurrentUser } from '@/features/auth/useCurrentUser';
+import { CheckInQueueNotices } from '@/features/checkins/CheckInQueueNotices';
+import { InboxButton } from '@/features/notifications/InboxButton';
+import { GuestProfile } from '@/features/profile/GuestProfile';
+import { HistorySourceRows } from '@/features/profile/HistorySourceRows';
+import { ProfileLinks } from '@/features/profile/ProfileLinks';
+import { ProfileSummary, ProfileSummaryPlaceholder } from '@/features/profile/ProfileSummary';
+import { AnniversaryCards } from '@/features/stats/AnniversaryCards';
+import { useSession } from '@/stores/sessionStore';
+
+function MemberProfile(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const queryClient = useQueryClient();
+  const userQuery = useCurrentUser();
+  const { data: catalogue } = useScreenQuery(getCatalogueSummaryOptions());
+  const { data: galleryCounts } = useScreenQuery(getGalleryCountsOptions());
+
+  return (
+    <>
+      <ScreenHeader
+        variant="compact"
+        actions={
+          <>
+            <InboxButton />
+            <HeaderButton
+              icon="settings"
+              label={t('profile.settings')}
+              onPress={() => router.push('/settings')}
+            />
+          </>
+        }
+      />
+      <ScreenScrollView onRefresh={() => queryClient.invalidateQueries()}>
+        <QueryBoundary query={userQuery} placeholder={<ProfileSummaryPlaceholder />}>
+          {(user) => <ProfileSummary user={user} catalogue={catalogue} />}
+        </QueryBoundary>
+        <CheckInQueueNotices />
+        <AnniversaryCards />
+        {catalogue?.eventCount === 0 && (
+          <HistorySourceRows
+            title={t('profile.history.title')}
+            onOpen={(path) => router.push(path)}
+          />
+        )}
+        <ProfileLinks
+          eventCount={catalogue?.eventCount}
+          mediaCount={galleryCounts?.all}
+          isModerator={userQuery.data?.role === 'moderator'}
+        />
+      </ScreenScrollView>
+    </>
+  );
+}
 
 export function ProfileScreen(): ReactNode {
-  return <ScreenHeader title="Profile" />;
+  return useSession() ? <MemberProfile /> : <GuestProfile />;
 }

@@ -72,6 +72,7 @@ export const icons = {
   signOut: { symbol: 'rectangle.portrait.and.arrow.right', ionicon: 'log-out-outline' },
   sparkles: { symbol: 'sparkles', ionicon: 'sparkles' },
   star: { symbol: 'star.fill', ionicon: 'star' },
+  subtract: { symbol: 'minus', ionicon: 'remove' },
   swap: { symbol: 'arrow.left.arrow.right', ionicon: 'swap-horizontal' },
   ticket: { symbol: 'ticket.fill', ionicon: 'ticket' },
   trash: { symbol: 'trash.fill', ionicon: 'trash' },

@@ -1,1 +1,40 @@
-export const profile = {} as const;
+export const profile = {
+  settings: 'Settings',
+  firstShow: 'First show in {{year}}',
+  memberSince: 'Member since {{date}}',
+  points_one: 'point',
+  points_other: 'points',
+  checkins_one: 'check-in',
+  checkins_other: 'check-ins',
+  rewards: {
+    title: 'Rewards coming soon — your points are saved',
+    progress: 'Progress to your next reward',
+    remaining_one: '{{count, number}} point to {{target, number}}',
+    remaining_other: '{{count, number}} points to {{target, number}}',
+  },
+  links: {
+    catalogue: 'Catalogue',
+    gallery: 'Private gallery',
+    saved: 'Saved',
+    stats: 'Stats',
+    proposals: 'My proposals',
+    moderation: 'Moderation',
+  },
+  history: {
+    title: 'Bring in your past shows',
+    scan: 'Find my concerts',
+    scanDescription: 'Your photos know where you were. Only concert photos leave your phone.',
+    spreadsheet: 'Import a spreadsheet',
+    spreadsheetDescription: 'Your own list, or a Concert Archives export.',
+  },
+  guest: {
+    title: 'Every show you’ve ever seen',
+    signIn: 'Sign in or create an account',
+    archiveTitle: 'Your camera roll, sorted by show',
+    archiveMessage: 'Concert photos file themselves into a private archive.',
+    checkinTitle: 'Check in at the venue',
+    checkinMessage: 'Prove you were there, and earn points for every show.',
+    rankTitle: 'Become a top fan',
+    rankMessage: 'Share your best shots and climb each artist’s ranking.',
+  },
+} as const;

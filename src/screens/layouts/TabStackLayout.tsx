@@ -8,6 +8,7 @@ import { useThemeColors } from '@/theme';
 const HEADER_VARIANTS: Record<string, HeaderVariant> = {
   discover: 'hidden',
   profile: 'compact',
+  'search-results': 'compact',
   'events/[eventId]': 'overlay',
   'artists/[artistId]': 'overlay',
   'venues/[venueId]': 'overlay',

@@ -1,8 +1,9 @@
 from pydantic import Field
 
-from houselights.catalogue.schemas import CatalogueThumbnail, OwnMedia
+from houselights.catalogue.schemas import OwnMedia
 from houselights.core.schemas import Schema
 from houselights.events.schemas import ArtistCard, EventCard
+from houselights.media.schemas import MediaPreview
 
 
 class LocationCount(Schema):
@@ -46,7 +47,7 @@ class YearReview(Schema):
     month_counts: list[int] = Field(description="Twelve counts, January first.")
     top_artists: list[TopArtist]
     top_venue: LocationCount | None
-    cover: CatalogueThumbnail | None = Field(description="One of the member's own items.")
+    cover: MediaPreview | None = Field(description="One of the member's own items.")
 
 
 class AnniversaryEvent(Schema):

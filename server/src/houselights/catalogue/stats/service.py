@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.catalogue.attended import select_attended_events, select_seen_artists
 from houselights.catalogue.cities import list_cities
-from houselights.catalogue.schemas import CatalogueThumbnail
 from houselights.catalogue.stats import queries
 from houselights.catalogue.stats.schemas import (
     CatalogueStats,
@@ -20,6 +19,7 @@ from houselights.catalogue.thumbnails import get_own_media
 from houselights.cities.countries import get_country_name
 from houselights.events.cards import build_artist_card, select_artist_cards
 from houselights.events.models import Artist
+from houselights.media.schemas import MediaPreview
 
 TOP_COUNT = 5
 
@@ -111,7 +111,7 @@ async def _list_top_artists(
 
 async def _choose_cover(
     db_session: AsyncSession, user_id: UUID, attended: Subquery, public_url: str
-) -> CatalogueThumbnail | None:
+) -> MediaPreview | None:
     """Return the first item of the event at which the member took the most."""
     event_ids = (await db_session.scalars(select(attended.c.event_id))).all()
     media_by_event_id = await get_own_media(db_session, user_id, event_ids, public_url)
