@@ -1,1 +1,36 @@
-export const saved = {} as const;
+export const saved = {
+  title: 'Saved',
+  lists: {
+    upcoming: 'Upcoming',
+    past: 'Past',
+    showMore: 'Show more',
+    noUpcoming: 'No upcoming shows yet.',
+    noPast: 'No past shows in the archive yet.',
+    addEvent: 'Add a show',
+  },
+  upcomingEvents: 'Upcoming shows',
+  noUpcomingEvents: 'Tap the bookmark on a show to keep it here.',
+  findEvents: 'Find shows',
+  pastEvents: 'Past shows you saved',
+  artists: {
+    title: 'Artists',
+    screenTitle: 'Following',
+    seeAll: 'See all artists you follow',
+    upcomingCount_one: '{{count, number}} show',
+    upcomingCount_other: '{{count, number}} shows',
+    upcomingDetails_one: '{{count, number}} upcoming show',
+    upcomingDetails_other: '{{count, number}} upcoming shows',
+    fromSpotify: 'From Spotify',
+    promptTitle: 'Follow your favourite artists',
+    promptMessage: 'See when they’re playing near you, and catch up on the shows you missed.',
+    search: 'Search for artists',
+    trending: 'Trending artists',
+  },
+  missed: {
+    title: 'Shows you missed',
+    seeAll: 'See all shows you missed',
+    introduction: 'The last year’s shows by artists you follow. Open one to see fans’ photos.',
+    emptyTitle: 'You haven’t missed a thing',
+    emptyMessage: 'When an artist you follow plays without you, the show and its photos land here.',
+  },
+} as const;

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from houselights.attendance.models import SeenArtist, SelfReportedAttendance
 from houselights.checkins.models import CheckIn
 from houselights.checkins.service import OPEN_STATUSES
+from houselights.cities.countries import get_country_name
 from houselights.discovery.schemas import ArtistDetail, ArtistViewerState, EventDetail, VenueDetail
 from houselights.discovery.viewer_queries import (
     build_viewer_event_fields,
@@ -157,6 +158,7 @@ async def get_venue_detail(
         raise VenueNotFoundError
     return VenueDetail(
         **dict(VenueSummary.model_validate(venue)),
+        country_name=get_country_name(venue.country),
         picture=await find_venue_picture(db_session, venue_id, now, public_url),
         share_url=build_share_url(public_url, "venues", venue_id) if venue.is_public else None,
     )

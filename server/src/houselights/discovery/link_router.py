@@ -7,7 +7,6 @@ from zoneinfo import ZoneInfo
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from houselights.cities.countries import get_country_name
 from houselights.context import Context, CurrentTime, DatabaseSession
 from houselights.core.errors import NotFoundError
 from houselights.core.templating import APP_URL_SCHEME, render_page
@@ -87,5 +86,5 @@ async def show_venue_page(
         venue = await detail_service.get_venue_detail(db_session, venue_id, None, now, public_url)
     except NotFoundError as error:
         return render_not_found_page(error)
-    details = [f"{venue.city}, {get_country_name(venue.country)}", "Upcoming and past shows"]
+    details = [f"{venue.city}, {venue.country_name}", "Upcoming and past shows"]
     return render_link_page(venue.name, details, venue.picture, f"venues/{venue.id}")

@@ -58,5 +58,6 @@ class FollowedArtist(ArtistCard):
 
 
 class VenueDetail(VenueSummary):
+    country_name: str
     picture: Picture | None
     share_url: str | None

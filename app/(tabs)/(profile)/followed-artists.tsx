@@ -1,0 +1,1 @@
+export { FollowedArtistsScreen as default } from '@/screens/FollowedArtistsScreen';

@@ -1,0 +1,1 @@
+export { MissedEventsScreen as default } from '@/screens/MissedEventsScreen';
