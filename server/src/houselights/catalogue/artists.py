@@ -29,7 +29,7 @@ async def list_artists(
     sort_key = (-counts.c.event_count, Artist.search_name, Artist.id)
     statement = (
         select_artist_cards()
-        .add_columns(counts.c.event_count, Artist.search_name)
+        .add_columns(counts.c.event_count, Artist.search_name, Artist.is_public)
         .join(counts, counts.c.artist_id == Artist.id)
         .order_by(*sort_key)
         .limit(page.fetch_limit)
@@ -47,8 +47,14 @@ async def list_artists(
 
     def build_artist(row: Row[Any]) -> CatalogueArtist:
         card = build_artist_card(row, public_url)
-        card.picture = card.picture or own_pictures.get(row.id)
-        return CatalogueArtist(event_count=row.event_count, **dict(card))
+        own_picture = None if card.picture else own_pictures.get(row.id)
+        card.picture = card.picture or own_picture
+        return CatalogueArtist(
+            is_public=row.is_public,
+            is_own_picture=own_picture is not None,
+            event_count=row.event_count,
+            **dict(card),
+        )
 
     return build_page(
         rows,

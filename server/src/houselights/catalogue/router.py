@@ -13,11 +13,13 @@ from houselights.catalogue.schemas import (
     CatalogueEntry,
     CatalogueSummary,
 )
+from houselights.catalogue.stats.router import router as stats_router
 from houselights.context import Context, DatabaseSession
 from houselights.core.pagination import Page, PageQuery
 
 router = APIRouter(tags=["catalogue"])
 router.include_router(history_import_router)
+router.include_router(stats_router)
 
 FilterQuery = Annotated[CatalogueFilter, Depends()]
 

@@ -45,6 +45,8 @@ class CatalogueSummary(Schema):
 
 
 class CatalogueArtist(ArtistCard):
+    is_public: bool
+    is_own_picture: bool = Field(description="`picture` is private, so it needs the Bearer header.")
     event_count: int
 
 
