@@ -1,6 +1,6 @@
 """Demo data for the dev server, created through the real services and dated relative to now."""
 
-from dev.seed import archive, checkins, media
+from dev.seed import archive, checkins, media, moderation
 from dev.seed.favorites import create_favorites
 from dev.seed.logins import VETERAN_LOGIN
 from dev.seed.planner import plan_events
@@ -28,9 +28,12 @@ async def seed_database(context: AppContext) -> None:
         *media.plan_fan_media(attendees, members.veteran_id, now),
         *media.plan_veteran_media(attendees, members.veteran_id, now),
     ]
-    await media.create_media(context, media_plans)
+    media_by_id = await media.create_media(context, media_plans)
 
     async with context.database.transaction() as db_session:
+        await moderation.create_proposals(db_session, members, now)
+        await moderation.create_duplicate_event(db_session, events, now)
+        await moderation.create_reports(db_session, media_by_id, members, now)
         while await refresh_event_counts(db_session):
             pass
         await refresh_artist_ranking(db_session, now)

@@ -20,7 +20,7 @@ from houselights.media.upload_service import import_media_file
 
 UPLOAD_CONCURRENCY = 4
 CAPTURE_INTERVAL = timedelta(minutes=3)
-LIVE_ITEM_COUNT = 15
+LIVE_ITEM_COUNT = 16
 VIDEO_INDEX = 1
 UNMATCHED_ITEM_COUNT = 3
 # The veteran has several photos of the latest shows, and one or two of every third earlier show.

@@ -97,7 +97,7 @@ async def fetch_event_page(
     page, viewer = request.page, request.viewer
     parameters = {"now": request.now, "fetch_limit": page.fetch_limit, **ids}
     parameters.update(build_viewer_parameters(viewer))
-    last_key = page.decode_key(EventKey)
+    last_key = page.decode_key(tuple[datetime, UUID])
     if last_key is not None:
         parameters["last_starts_at"], parameters["last_event_id"] = last_key
     statement = select_event_page(
