@@ -117,8 +117,8 @@ def _remux_without_metadata(source: InputContainer, output_path: Path) -> None:
             if not packet.is_discard:
                 # The duration in the header is only a claim; the timestamps are what plays.
                 _check_duration(float(packet.pts * packet.time_base) - _get_start_s(source))
-            if packet.stream is audio_stream and audio_encoder is not None:
-                for frame in packet.decode():
+            if audio_stream and audio_encoder and packet.stream is not video_stream:
+                for frame in audio_stream.decode(packet):
                     output.mux(audio_encoder.encode(frame))
                 continue
             packet.stream = output_video if packet.stream is video_stream else output_audio
