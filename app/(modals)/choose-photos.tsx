@@ -1,0 +1,1 @@
+export { ChoosePhotosScreen as default } from '@/screens/ChoosePhotosScreen';

@@ -1,0 +1,1 @@
+export { ForgottenShowScreen as default } from '@/screens/ForgottenShowScreen';

@@ -1,0 +1,1 @@
+export { UnlocatedAssetsScreen as default } from '@/screens/UnlocatedAssetsScreen';

@@ -1,0 +1,1 @@
+export { ExcludedVenuesScreen as default } from '@/screens/ExcludedVenuesScreen';

@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { CatalogueDate } from '@/api/generated';
+import { FormTextField } from '@/components/FormTextField';
+import { GroupRow, RowGroup } from '@/components/RowGroup';
+import { SheetTitle } from '@/components/SheetContent';
+import { useCloseScreen } from '@/components/useCloseScreen';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { formatAssetCount } from '@/features/library/assetText';
+import { createShowForCluster } from '@/features/library/forgottenShows';
+import type { AssetCluster } from '@/features/library/scan/assetClusters';
+import { acceptSuggestion, dismissSuggestion } from '@/features/library/scan/scanSession';
+import { useAssetSelection } from '@/features/library/useAssetSelection';
+import { useImportAction } from '@/features/library/useImportAction';
+import { i18n } from '@/i18n';
+import { formatInstant } from '@/utils/dates';
+
+import { FloatingAction } from './FloatingAction';
+import { SuggestionReview } from './SuggestionReview';
+
+const showSchema = z.object({
+  artistName: z.string().trim().min(1, i18n.t('library.forgottenShow.artistRequired')),
+  venueName: z.string().trim(),
+});
+
+interface ForgottenShowFormProps {
+  cluster: AssetCluster;
+  /** The member's shows on the cluster's date. */
+  pairedShows: CatalogueDate[];
+}
+
+export function ForgottenShowForm({ cluster, pairedShows }: ForgottenShowFormProps): ReactNode {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const selection = useAssetSelection(cluster.assets);
+  const [pairedShow, setPairedShow] = useState(pairedShows.at(0));
+  const form = useForm({
+    resolver: zodResolver(showSchema),
+    defaultValues: { artistName: '', venueName: '' },
+  });
+  const allowClose = useDiscardGuard(form.formState.isDirty);
+
+  const answer = useImportAction(
+    async (context, isShow: boolean) => {
+      if (isShow) {
+        const event = pairedShow
+          ? { id: pairedShow.eventId, title: pairedShow.title }
+          : await createShowForCluster(cluster, showSchema.parse(form.getValues()));
+        await acceptSuggestion(context, cluster.assets, selection.selectedIds, event);
+      } else {
+        await dismissSuggestion(context, cluster.assets);
+      }
+      allowClose();
+      closeScreen();
+    },
+    { hasInlineError: true },
+  );
+
+  const acceptCluster = (): void => answer.mutate(true);
+  const confirmShow = pairedShow ? acceptCluster : form.handleSubmit(acceptCluster);
+
+  return (
+    <>
+      <SuggestionReview
+        assets={cluster.assets}
+        selection={selection}
+        dismissAction={{
+          label: t('library.suggestions.dismissCluster'),
+          onPress: () => answer.mutate(false),
+        }}
+      >
+        <SheetTitle
+          title={t('library.forgottenShow.question', {
+            assets: formatAssetCount(cluster.assets),
+            date: formatInstant(cluster.date, 'longDate', 'UTC'),
+          })}
+          message={t('library.forgottenShow.message')}
+        />
+        {pairedShows.length > 0 && (
+          <RowGroup>
+            {[...pairedShows, undefined].map((show) => (
+              <GroupRow
+                key={show?.eventId ?? 'other'}
+                label={show?.title ?? t('library.forgottenShow.anotherShow')}
+                description={show?.venueName ?? undefined}
+                value={
+                  show?.eventId === pairedShow?.eventId
+                    ? t('library.forgottenShow.selected')
+                    : undefined
+                }
+                accessory={show?.eventId === pairedShow?.eventId ? 'checkCircle' : 'circle'}
+                onPress={() => setPairedShow(show)}
+              />
+            ))}
+          </RowGroup>
+        )}
+        {!pairedShow && (
+          <>
+            <FormTextField
+              control={form.control}
+              name="artistName"
+              label={t('library.forgottenShow.artist')}
+              autoCapitalize="words"
+              autoCorrect={false}
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('venueName')}
+            />
+            <FormTextField
+              control={form.control}
+              name="venueName"
+              label={t('library.forgottenShow.venue')}
+              autoCapitalize="words"
+              autoCorrect={false}
+              returnKeyType="done"
+            />
+          </>
+        )}
+      </SuggestionReview>
+      <FloatingAction
+        label={t('library.forgottenShow.confirm')}
+        error={answer.error}
+        isLoading={answer.isPending}
+        onPress={() => void confirmShow()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,188 @@
+import { create } from 'zustand';
+
+import { saveAssetStates } from '@/features/library/assetStates';
+import type { ImportContext } from '@/features/library/importContext';
+import { canReadLibrary } from '@/features/library/libraryPermission';
+import { enqueueAssets, enqueueMatches } from '@/features/library/uploads/uploadQueue';
+import { getImportErrorMessage } from '@/features/library/useImportAction';
+import { getImportPreferences, updateImportPreferences } from '@/stores/importPreferencesStore';
+
+import type { AssetCluster } from './assetClusters';
+import type { EventMatch } from './geofenceMatcher';
+import type { ScannedAsset } from './scanIndex';
+import { scanLibrary, type LibraryScan } from './scanLibrary';
+import type { UnlocatedAssetGroup } from './unlocatedAssets';
+
+export interface ScanState extends LibraryScan {
+  status: 'idle' | 'scanning' | 'paused' | 'failed' | 'review' | 'finished';
+  checkedCount: number;
+  totalCount: number;
+  errorMessage: string | null;
+  deselectedEventIds: string[];
+  acceptedMatches: EventMatch[];
+}
+
+/** The manual scan. Its results stay in memory, because the scan index makes a rerun quick. */
+export const useScanStore = create<ScanState>(() => ({
+  status: 'idle',
+  checkedCount: 0,
+  totalCount: 0,
+  errorMessage: null,
+  matches: [],
+  deselectedEventIds: [],
+  acceptedMatches: [],
+  unlocatedGroups: [],
+  clusters: [],
+  hasPositions: true,
+}));
+
+let scanController: AbortController | undefined;
+
+function storeUnfinishedScan(userId: string, isPaused: boolean): void {
+  const { checkedCount, totalCount } = useScanStore.getState();
+  updateImportPreferences(userId, { unfinishedScan: { isPaused, checkedCount, totalCount } });
+}
+
+/** Forgets the scan in memory. An unfinished one is restored when the account is active again. */
+export function unloadScan(): void {
+  scanController?.abort();
+  useScanStore.setState(useScanStore.getInitialState());
+}
+
+export function discardScan({ userId }: ImportContext): void {
+  unloadScan();
+  updateImportPreferences(userId, { unfinishedScan: null });
+}
+
+export function pauseScan({ userId }: ImportContext): void {
+  scanController?.abort();
+  useScanStore.setState({ status: 'paused' });
+  storeUnfinishedScan(userId, true);
+}
+
+/** Starts a scan, or continues one that was paused, failed or interrupted. */
+export async function runScan(context: ImportContext): Promise<void> {
+  scanController?.abort();
+  scanController = new AbortController();
+  const { signal } = scanController;
+  const updateScan = (changes: Partial<ScanState>): void => {
+    signal.throwIfAborted();
+    useScanStore.setState(changes);
+  };
+
+  updateScan({ status: 'scanning', errorMessage: null, acceptedMatches: [] });
+  storeUnfinishedScan(context.userId, false);
+  try {
+    const permission = await context.services.mediaLibrary.getPermission();
+    if (!canReadLibrary(permission)) {
+      discardScan(context);
+      return;
+    }
+    const scan = await scanLibrary(context, {
+      signal,
+      canReadPositions: permission.canReadPositions,
+      onProgress: (checkedCount, totalCount) => updateScan({ checkedCount, totalCount }),
+      onMatches: (matches) => updateScan({ matches }),
+    });
+    updateScan({ ...scan, status: scan.matches.length > 0 ? 'review' : 'finished' });
+    if (scan.matches.length === 0) {
+      updateImportPreferences(context.userId, { unfinishedScan: null });
+    }
+  } catch (error) {
+    if (!signal.aborted) {
+      updateScan({ status: 'failed', errorMessage: getImportErrorMessage(error) });
+    }
+  }
+}
+
+/** After a restart, shows a paused scan as paused and runs an interrupted one again. */
+export function restoreScan(context: ImportContext): void {
+  const { unfinishedScan } = getImportPreferences(context.userId);
+  if (unfinishedScan?.isPaused) {
+    const { checkedCount, totalCount } = unfinishedScan;
+    useScanStore.setState({ status: 'paused', checkedCount, totalCount });
+  } else if (unfinishedScan) {
+    void runScan(context);
+  }
+}
+
+export function toggleMatch(eventId: string): void {
+  useScanStore.setState(({ deselectedEventIds }) => ({
+    deselectedEventIds: deselectedEventIds.includes(eventId)
+      ? deselectedEventIds.filter((id) => id !== eventId)
+      : [...deselectedEventIds, eventId],
+  }));
+}
+
+export function removeVenueMatches(venueId: string): void {
+  useScanStore.setState(({ matches }) => ({
+    matches: matches.filter(({ event }) => event.venueId !== venueId),
+  }));
+}
+
+/** Ends the review: queues the selected shows' assets and records the others as skipped. */
+export async function confirmMatches(context: ImportContext): Promise<void> {
+  const { matches, deselectedEventIds, unlocatedGroups } = useScanStore.getState();
+  const accepted = matches.filter(({ event }) => !deselectedEventIds.includes(event.eventId));
+  const declined = matches.filter((match) => !accepted.includes(match));
+  const acceptedEventIds = new Set(accepted.map(({ event }) => event.eventId));
+
+  await enqueueMatches(context, accepted);
+  await saveAssetStates(
+    context,
+    declined.flatMap((match) => match.assets),
+    'skipped',
+  );
+  updateImportPreferences(context.userId, { unfinishedScan: null });
+  useScanStore.setState({
+    status: 'finished',
+    matches: [],
+    deselectedEventIds: [],
+    acceptedMatches: accepted,
+    unlocatedGroups: unlocatedGroups.filter(
+      ({ event, isAttended }) => isAttended || acceptedEventIds.has(event.eventId),
+    ),
+  });
+}
+
+export function findUnlocatedGroup(eventId: string): UnlocatedAssetGroup | undefined {
+  return useScanStore.getState().unlocatedGroups.find(({ event }) => event.eventId === eventId);
+}
+
+export function findCluster(clusterId: string): AssetCluster | undefined {
+  return useScanStore.getState().clusters.find(({ id }) => id === clusterId);
+}
+
+/** Takes a suggestion off the list for good. `assets` is its whole `assets` array. */
+export async function dismissSuggestion(
+  context: ImportContext,
+  assets: ScannedAsset[],
+): Promise<void> {
+  await saveAssetStates(context, assets, 'skipped');
+  removeSuggestion(assets);
+}
+
+/** Assigns the selected assets of a suggestion to `event` by hand and skips the rest. */
+export async function acceptSuggestion(
+  context: ImportContext,
+  assets: ScannedAsset[],
+  selectedIds: ReadonlySet<string>,
+  event: { id: string; title: string },
+): Promise<void> {
+  await enqueueAssets(context, 'scan', [
+    { event: { ...event, isManual: true }, assets: assets.filter(({ id }) => selectedIds.has(id)) },
+  ]);
+  await saveAssetStates(
+    context,
+    assets.filter(({ id }) => !selectedIds.has(id)),
+    'skipped',
+  );
+  removeSuggestion(assets);
+}
+
+function removeSuggestion(assets: ScannedAsset[]): void {
+  useScanStore.setState(({ unlocatedGroups, clusters }) => ({
+    unlocatedGroups: unlocatedGroups.filter((group) => group.assets !== assets),
+    clusters: clusters.filter((cluster) => cluster.assets !== assets),
+  }));
+}
