@@ -55,6 +55,14 @@ export class DevApi {
     return { ...event, lat: data.lat, lng: data.lng };
   }
 
+  async importHistory(account: Account, csv: string) {
+    await this.request.post(`${apiUrl}/history-imports/commit`, {
+      multipart: { file: { name: 'shows.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) } },
+      headers: { Authorization: `Bearer ${account.token}` },
+      failOnStatusCode: true,
+    });
+  }
+
   /** Signs in as the demo login whose label matches `label`. */
   async getDemoAccount(label: RegExp): Promise<Account> {
     const logins: { label: string; email: string; password: string }[] = await this.send(

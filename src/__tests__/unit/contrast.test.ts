@@ -1,0 +1,39 @@
+import { darkColors, lightColors, overlayColors, SEEDED_GRADIENTS } from '@/theme';
+
+const TEXT_COLORS = ['text', 'secondaryText', 'primary', 'award', 'live', 'success', 'error'];
+const BACKGROUNDS = ['background', 'card', 'fill'];
+
+// https://www.w3.org/TR/WCAG22/#dfn-relative-luminance
+function calculateLuminance(color) {
+  const [red, green, blue] = [1, 3, 5].map((offset) => {
+    const channel = parseInt(color.slice(offset, offset + 2), 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function calculateContrast(firstColor, secondColor) {
+  const luminances = [calculateLuminance(firstColor), calculateLuminance(secondColor)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+describe.each([
+  ['dark', darkColors],
+  ['light', lightColors],
+])('%s theme', (_themeName, colors) => {
+  const pairs = TEXT_COLORS.flatMap((text) => BACKGROUNDS.map((background) => [text, background]));
+
+  it.each([
+    ...pairs,
+    ['onPrimary', 'primary'],
+    ['onPrimary', 'live'],
+    ['award', 'awardFill'],
+    ['secondaryText', 'awardFill'],
+  ])('%s on %s has a contrast of at least 4.9', (text, background) => {
+    expect(calculateContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(4.9);
+  });
+});
+
+it.each(SEEDED_GRADIENTS.flat())('initials on %s have a contrast of at least 4.5', (color) => {
+  expect(calculateContrast(overlayColors.text, color)).toBeGreaterThanOrEqual(4.5);
+});
