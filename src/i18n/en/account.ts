@@ -1,1 +1,46 @@
-export const account = {} as const;
+export const account = {
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your shows, photos and points stay in your account.',
+    everywhereLabel: 'Sign out everywhere',
+    everywhereTitle: 'Sign out on every device?',
+    queuedCheckIns_one: '{{count}} check-in hasn’t been sent yet.',
+    queuedCheckIns_other: '{{count}} check-ins haven’t been sent yet.',
+    queuedUploads_one: '{{count}} upload hasn’t finished.',
+    queuedUploads_other: '{{count}} uploads haven’t finished.',
+    queuedWork: 'This phone sends the rest when you sign in to this account again.',
+  },
+  export: {
+    title: 'Export your data',
+    contents: 'One ZIP file with',
+    catalogue: 'Your Catalogue',
+    catalogueDescription: 'Every show and note, as a spreadsheet (CSV) and as JSON.',
+    media: 'Your photos and videos',
+    mediaDescription: 'The original files, in a folder for each show.',
+    account: 'Your account',
+    accountDescription: 'Your profile, followed artists and saved shows.',
+    footnote:
+      'The file can be large, so Wi-Fi is best. Originals can include where they were taken.',
+    start: 'Download and save',
+    progress: 'Downloaded {{megabytes}} MB',
+    failed: 'The download didn’t finish. Check your connection and free space, then try again.',
+  },
+  deletion: {
+    title: 'Delete account',
+    warning: 'This can’t be undone.',
+    immediateTitle: 'Straight away',
+    immediateDescription:
+      'You’re signed out everywhere. Your name, scores and shared photos leave every public page, and Spotify is unlinked.',
+    purgeTitle: 'Within 30 days',
+    purgeDescription:
+      'Your photos, videos, check-ins, notes and points are erased from our servers.',
+    keptTitle: 'What stays',
+    keptDescription: 'The photos on your phone, and shows you proposed, without your name.',
+    exportFirst: 'Export your data first',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account for good?',
+    confirmMessage: 'Your Catalogue, photos and points can’t be brought back.',
+    deleted: 'Your account has been deleted',
+  },
+} as const;

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { spacing } from '@/theme';
+
+export function StepHeading({ title, message }: { title: string; message?: string }): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.sm } });

@@ -1,0 +1,20 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { getMeQueryKey, updateMe, type UserResponse, type UserUpdate } from '@/api/generated';
+
+/** Saves changes to the member, and puts the result into the cache before any refetch. */
+export function useUpdateUser({ hasInlineError = false } = {}): UseMutationResult<
+  UserResponse,
+  Error,
+  UserUpdate
+> {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: async (body: UserUpdate) => (await updateMe({ body })).data,
+    onSuccess: (user) => queryClient.setQueryData(getMeQueryKey(), user),
+    // One scope sends quick successive changes in order.
+    scope: { id: 'update-user' },
+    meta: { hasInlineError },
+  });
+}
