@@ -9,6 +9,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from houselights.core.database import DatabaseConnectionError
+from houselights.core.deadlock_retry import should_retry_request
 from houselights.core.errors import (
     ApiError,
     InternalError,
@@ -78,7 +79,7 @@ def register_error_handlers(application: FastAPI) -> None:
 
     @application.exception_handler(DBAPIError)
     async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
-        if not is_transient_error(error):
+        if not is_transient_error(error) or should_retry_request(request.scope, error):
             raise error
         return await handle_outage(request, error)
 
