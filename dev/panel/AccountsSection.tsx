@@ -64,7 +64,7 @@ export function AccountsSection(): ReactNode {
         {!logins && <p>Waiting for the API at {API_BASE_URL}.</p>}
         {logins?.map((login) => (
           <div key={login.email}>
-            <button onClick={() => signIn(login)}>{login.label}</button>
+            <button onClick={() => void signIn(login)}>{login.label}</button>
             <p>
               {login.email} / {login.password}
             </p>

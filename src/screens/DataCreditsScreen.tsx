@@ -28,7 +28,7 @@ export function DataCreditsScreen(): ReactNode {
             label={t(`settings.credits.${key}.name`)}
             description={t(`settings.credits.${key}.description`)}
             accessory="link"
-            onPress={() => system.openUrl(url)}
+            onPress={() => void system.openUrl(url)}
           />
         ))}
       </RowGroup>

@@ -46,7 +46,7 @@ export function DeleteAccountScreen(): ReactNode {
         variant="destructive"
         label={t('account.deletion.submit')}
         isLoading={isDeleting}
-        onPress={requestDeletion}
+        onPress={() => void requestDeletion()}
       />
     </MemberPage>
   );

@@ -8,7 +8,6 @@ import { fakeApi } from '@test/fakeApi';
 import { createUser } from '@test/fixtures/users';
 import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
 
-
 beforeEach(() => fakeApi.respond('GET /me', createUser()));
 
 describe('sign-out', () => {

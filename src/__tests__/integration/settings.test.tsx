@@ -7,7 +7,6 @@ import { createUser } from '@test/fixtures/users';
 import { memberSession, pressButton, renderApp, user } from '@test/renderApp';
 import { typeInto } from '@test/typeInto';
 
-
 function renderSettings(path = '') {
   return renderApp({ url: `/settings${path}`, session: memberSession });
 }

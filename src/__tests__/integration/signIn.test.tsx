@@ -9,7 +9,6 @@ import { createUser } from '@test/fixtures/users';
 import { memberSession, pressButton, renderApp, restartApp } from '@test/renderApp';
 import { typeInto } from '@test/typeInto';
 
-
 const EMAIL = 'sam@example.com';
 const CODE = 'ABCD2345';
 const LINK = `/sign-in?email=sam%40example.com&code=${CODE}`;

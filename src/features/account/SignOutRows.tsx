@@ -62,14 +62,14 @@ export function SignOutRows(): ReactNode {
         icon="signOut"
         label={t('account.signOut.label')}
         accessory={null}
-        onPress={signOut}
+        onPress={() => void signOut()}
       />
       <GroupRow
         icon="phone"
         label={t('account.signOut.everywhereLabel')}
         accessory={null}
         isLoading={revokeAllSessions.isPending}
-        onPress={signOutEverywhere}
+        onPress={() => void signOutEverywhere()}
       />
       <GroupRow
         isDestructive

@@ -50,13 +50,15 @@ export function CodeForm({
     onSuccess: onSignedIn,
   });
 
-  const submit = handleSubmit(({ code, password }) => {
+  const signInWithValues = handleSubmit(({ code, password }) => {
     // A code works once, so a second request would report a successful sign-in as failed.
     if (!signIn.isPending) {
       sendCode.reset();
       signIn.mutate({ body: { email, code, password: isSettingPassword ? password : null } });
     }
   });
+
+  const submit = (): void => void signInWithValues();
 
   function resendCode(): void {
     signIn.reset();
@@ -66,7 +68,7 @@ export function CodeForm({
   const applyLinkCode = useEffectEvent((code: string) => {
     setValue('code', code);
     if (submitsLinkCode) {
-      void submit();
+      submit();
     }
   });
 

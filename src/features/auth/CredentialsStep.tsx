@@ -87,15 +87,23 @@ export function CredentialsStep({
           returnKeyType="next"
           onSubmitEditing={() => setFocus('password')}
         />
-        <PasswordField control={control} name="password" onSubmitEditing={submitPassword} />
+        <PasswordField
+          control={control}
+          name="password"
+          onSubmitEditing={() => void submitPassword()}
+        />
         <RequestError error={signIn.error ?? sendCode.error} />
-        <Button label={t('common.signIn')} isLoading={signIn.isPending} onPress={submitPassword} />
+        <Button
+          label={t('common.signIn')}
+          isLoading={signIn.isPending}
+          onPress={() => void submitPassword()}
+        />
         <View>
           <Button
             variant="plain"
             label={t('auth.passwordStep.setPassword')}
             isLoading={sendCode.isPending}
-            onPress={requestCode}
+            onPress={() => void requestCode()}
           />
           <Button
             variant="plain"
@@ -112,13 +120,13 @@ export function CredentialsStep({
         <Artwork seed="houselights" name={t('common.appName')} image={null} />
       </View>
       <StepHeading title={t('auth.emailStep.title')} message={t('auth.emailStep.message')} />
-      <EmailField control={control} name="email" onSubmitEditing={requestCode} />
+      <EmailField control={control} name="email" onSubmitEditing={() => void requestCode()} />
       <RequestError error={sendCode.error} />
       <Button
         icon="mail"
         label={t('auth.emailStep.submit')}
         isLoading={sendCode.isPending}
-        onPress={requestCode}
+        onPress={() => void requestCode()}
       />
       <Button variant="plain" label={t('auth.emailStep.switchToPassword')} onPress={switchMethod} />
     </>

@@ -47,7 +47,11 @@ export function NameStep({ token, onCompleted }: NameStepProps): ReactNode {
       <InlineMessage icon="trophy" message={t('auth.nameStep.rankingsNotice')} />
       <CommunityRules title={t('auth.rules.title')} />
       <RequestError error={updateUser.error} />
-      <Button label={t('auth.nameStep.submit')} isLoading={updateUser.isPending} onPress={submit} />
+      <Button
+        label={t('auth.nameStep.submit')}
+        isLoading={updateUser.isPending}
+        onPress={() => void submit()}
+      />
     </>
   );
 }

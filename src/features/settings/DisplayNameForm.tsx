@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import type { UserResponse } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { showToast } from '@/components/toast';
 import { useCloseScreen } from '@/components/useCloseScreen';
@@ -19,14 +20,15 @@ const formSchema = z.object({ displayName: displayNameSchema });
 export function DisplayNameForm({ displayName }: { displayName: string }): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName },
   });
   const allowClosing = useDiscardGuard(formState.isDirty);
   const updateUser = useUpdateUser({ hasInlineError: true });
 
-  function handleSaved(): void {
+  function handleSaved(user: UserResponse): void {
+    reset({ displayName: user.displayName });
     showToast(t('settings.nameSaved'));
     allowClosing();
     closeScreen();
@@ -36,9 +38,18 @@ export function DisplayNameForm({ displayName }: { displayName: string }): React
 
   return (
     <>
-      <DisplayNameField autoFocus control={control} name="displayName" onSubmitEditing={submit} />
+      <DisplayNameField
+        autoFocus
+        control={control}
+        name="displayName"
+        onSubmitEditing={() => void submit()}
+      />
       <RequestError error={updateUser.error} />
-      <Button label={t('common.save')} isLoading={updateUser.isPending} onPress={submit} />
+      <Button
+        label={t('common.save')}
+        isLoading={updateUser.isPending}
+        onPress={() => void submit()}
+      />
     </>
   );
 }
