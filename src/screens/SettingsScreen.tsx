@@ -6,6 +6,7 @@ import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SignOutRows } from '@/features/account/SignOutRows';
+import { ImportSettings } from '@/features/library/components/ImportSettings';
 import { AboutRows } from '@/features/settings/AboutRows';
 import { AccountRows } from '@/features/settings/AccountRows';
 import { PrivacyRows } from '@/features/settings/PrivacyRows';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactNode {
           {(user) => (
             <>
               <AccountRows user={user} />
+              <ImportSettings />
               <RowGroup>
                 <GroupRow
                   icon="bell"

@@ -19,9 +19,13 @@ export function SignInScreen(): ReactNode {
   // Read once, so that the screen keeps its content while it closes after a sign-in.
   const [wasSignedIn] = useState(() => getSession() !== null);
 
-  function completeSignIn({ token, user }: SessionResponse): void {
+  function completeSignIn({ token, user }: SessionResponse, isNewMember: boolean): void {
     startSession({ token, userId: user.id });
-    closeScreen();
+    if (isNewMember) {
+      router.replace('/welcome');
+    } else {
+      closeScreen();
+    }
   }
 
   return (

@@ -156,6 +156,9 @@ CASES = [
     Case("list_catalogue_artists", MEMBERS),
     Case("list_catalogue_cities", MEMBERS),
     Case("list_catalogue_dates", MEMBERS),
+    Case("get_catalogue_stats", MEMBERS),
+    Case("get_year_review", MEMBERS, path={"year": "2026"}),
+    Case("list_anniversary_events", MEMBERS, query={"today": "2026-06-15"}),
     # Media
     Case("upload_media", MEMBERS, file_fixture="photo_file"),
     Case("list_gallery_items", MEMBERS),

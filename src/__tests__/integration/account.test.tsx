@@ -1,12 +1,24 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
 import type { FileDownloader } from '@/services/groups/account';
+import { saveQueuedCheckIn, useCheckInQueueStore } from '@/stores/checkInQueueStore';
 import { getSession } from '@/stores/sessionStore';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { useFakeSystemStore } from '@dev/services/fakeSystem';
 import { fakeApi } from '@test/fakeApi';
 import { createUser } from '@test/fixtures/users';
 import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
+
+function queueCheckIn() {
+  const requests = [{ lat: 52.5, lng: 13.4, capturedAt: new Date().toISOString() }];
+  saveQueuedCheckIn({
+    userId: memberSession.userId,
+    eventId: 'event-1',
+    eventTitle: 'Velvet Static',
+    requests,
+    refusalMessage: null,
+  });
+}
 
 beforeEach(() => fakeApi.respond('GET /me', createUser()));
 
@@ -24,6 +36,15 @@ describe('sign-out', () => {
     expect(fakeApi.getRequests('DELETE /auth/session')).toMatchObject([
       { authorization: 'Bearer member-token' },
     ]);
+  });
+
+  it('warns about a check-in that has not been sent', async () => {
+    queueCheckIn();
+    await renderApp({ url: '/settings', session: memberSession });
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^1 check-in hasn’t been sent yet/)).toBeOnTheScreen();
   });
 
   it('works offline', async () => {
@@ -130,6 +151,15 @@ describe('deletion', () => {
 
     await waitFor(() => expect(screen).toHavePathname('/profile'));
     expect(getSession()).toBeNull();
+  });
+
+  it('discards the account’s queued check-ins', async () => {
+    queueCheckIn();
+    fakeApi.respond('DELETE /me');
+
+    await deleteAccount();
+
+    await waitFor(() => expect(useCheckInQueueStore.getState().checkIns).toEqual([]));
   });
 
   it('sends nothing on Cancel', async () => {

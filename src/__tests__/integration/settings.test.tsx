@@ -54,6 +54,31 @@ it('keeps the typed name when saving fails', async () => {
   expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Sam R');
 });
 
+it('saves a home city with its position', async () => {
+  const city = { id: 1, name: 'Köln', region: null, countryName: 'Germany', lat: 50.9, lng: 6.9 };
+  fakeApi.respond('GET /cities', createPage([city]));
+  fakeApi.respond('PATCH /me', createUser({ homeCity: 'Köln' }));
+  await renderSettings();
+  await pressButton(/^Home city/);
+
+  await typeInto('City name', 'koln');
+  await pressButton(/^Köln/);
+
+  expect(fakeApi.getRequests('PATCH /me')).toMatchObject([
+    { body: { homeCity: { name: 'Köln', lat: 50.9, lng: 6.9 } } },
+  ]);
+});
+
+it('removes the home city', async () => {
+  fakeApi.respond('GET /me', createUser({ homeCity: 'Köln' }));
+  await renderSettings();
+  await pressButton(/^Home city/);
+
+  await pressButton('Remove home city');
+
+  expect(fakeApi.getRequests('PATCH /me')).toMatchObject([{ body: { homeCity: null } }]);
+});
+
 it('leaves the rankings', async () => {
   await renderSettings();
 

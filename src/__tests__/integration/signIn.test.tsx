@@ -238,6 +238,15 @@ describe('as a new member', () => {
     ]);
   });
 
+  it('continues to the first-run steps', async () => {
+    await openNameStep();
+
+    await typeInto('Display name', 'Noor');
+    await pressButton('Agree and continue');
+
+    await waitFor(() => expect(screen).toHavePathname('/welcome'));
+  });
+
   it('refuses a name of two characters', async () => {
     await openNameStep();
 

@@ -8,6 +8,7 @@ import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { useAuthorizationHeaders } from '@/features/auth/useAuthorizationHeaders';
 import { useServices } from '@/services';
 import { useQueuedCheckInCount } from '@/stores/checkInQueueStore';
+import { getPendingUploadCount } from '@/stores/uploadQueueStore';
 
 import { useLeaveAccount } from './useLeaveAccount';
 
@@ -18,7 +19,6 @@ export function SignOutRows(): ReactNode {
   const headers = useAuthorizationHeaders();
   const leaveAccount = useLeaveAccount();
   const queuedCheckInCount = useQueuedCheckInCount();
-  const queuedUploadCount = 0;
   const revokeAllSessions = useMutation({
     ...revokeAllSessionsMutation(),
     onSuccess: leaveAccount,
@@ -26,6 +26,7 @@ export function SignOutRows(): ReactNode {
   });
 
   function confirmSignOut(title: string): Promise<boolean> {
+    const queuedUploadCount = getPendingUploadCount();
     const warnings = [
       queuedCheckInCount > 0 && t('account.signOut.queuedCheckIns', { count: queuedCheckInCount }),
       queuedUploadCount > 0 && t('account.signOut.queuedUploads', { count: queuedUploadCount }),

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteMeMutation } from '@/api/generated';
 import { showToast } from '@/components/toast';
+import { deleteImportData } from '@/features/library/deleteImportData';
+import { useImportContext } from '@/features/library/useImportContext';
 import { useServices } from '@/services';
 import { clearCheckInQueue } from '@/stores/checkInQueueStore';
-import { useSession } from '@/stores/sessionStore';
 
 import { useLeaveAccount } from './useLeaveAccount';
 
@@ -19,18 +20,19 @@ interface AccountDeletion {
 export function useAccountDeletion(): AccountDeletion {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const session = useSession();
+  const importContext = useImportContext();
   const leaveAccount = useLeaveAccount();
   const deletion = useMutation({
     ...deleteMeMutation(),
     // Ending the session resets the cache. A refetch before that would use the revoked token.
     meta: { hasInlineError: true, isReadOnly: true },
-    onSuccess: () => {
+    onSuccess: async () => {
       leaveAccount();
-      if (session) {
-        clearCheckInQueue(session.userId);
-      }
       showToast(t('account.deletion.deleted'));
+      if (importContext) {
+        clearCheckInQueue(importContext.userId);
+        await deleteImportData(importContext);
+      }
     },
   });
 

@@ -12,7 +12,7 @@ interface SignInFlowProps {
   /** The parameters of the e-mailed link that opened the screen. */
   link: { email: string; code: string } | null;
   onDiscardLink: () => void;
-  onCompleted: (session: SessionResponse) => void;
+  onCompleted: (session: SessionResponse, isNewMember: boolean) => void;
 }
 
 /** Credentials, then a code unless a password was used, then the name step for a new account. */
@@ -24,7 +24,7 @@ export function SignInFlow({ link, onDiscardLink, onCompleted }: SignInFlowProps
 
   function handleSignedIn(session: SessionResponse): void {
     if (session.user.acceptsRules) {
-      onCompleted(session);
+      onCompleted(session, false);
     } else {
       setSignUpToken(session.token);
     }
@@ -37,7 +37,7 @@ export function SignInFlow({ link, onDiscardLink, onCompleted }: SignInFlowProps
   }
 
   if (signUpToken !== null) {
-    return <NameStep token={signUpToken} onCompleted={onCompleted} />;
+    return <NameStep token={signUpToken} onCompleted={(session) => onCompleted(session, true)} />;
   }
 
   const email = link?.email ?? codeRequest?.email;

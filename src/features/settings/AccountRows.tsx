@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { UserResponse } from '@/api/generated';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 
-import { useUpdateUser } from './useUpdateUser';
+import { HomeCityRow } from './HomeCityRow';
 
 export function AccountRows({ user }: { user: UserResponse }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const updateUser = useUpdateUser();
 
   return (
     <RowGroup title={t('settings.account')} footnote={t('settings.homeCityFootnote')}>
@@ -27,13 +26,7 @@ export function AccountRows({ user }: { user: UserResponse }): ReactNode {
         value={user.hasPassword ? t('settings.changePassword') : t('settings.notSet')}
         onPress={() => router.push('/settings/password')}
       />
-      <GroupRow
-        icon="city"
-        label={t('settings.homeCity')}
-        value={user.homeCity ?? t('settings.notSet')}
-        isLoading={updateUser.isPending}
-        onPress={() => router.push('/settings/home-city')}
-      />
+      <HomeCityRow homeCity={user.homeCity} />
     </RowGroup>
   );
 }
