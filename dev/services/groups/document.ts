@@ -1,3 +1,5 @@
 import type { DocumentServices } from '@/services/groups/document';
 
-export const documentFakes: DocumentServices = {};
+import { fakeDocumentPicker } from '../fakeDocumentPicker';
+
+export const documentFakes: DocumentServices = { documentPicker: fakeDocumentPicker };

@@ -71,3 +71,11 @@ def test_city_filter_lists_its_events(member_client, import_rows):
     city = list_cities(member_client)[0]
 
     assert list_titles(member_client, cityId=city["id"]) == ["MØ", "U2"]
+
+
+def test_city_search_ignores_accents(member_client, import_rows):
+    import_rows("2019-01-01,U2,,Łódź,", "2021-01-01,Björk,,Lisbon,")
+
+    cities = member_client.get("/catalogue/cities", params={"q": "lodz"}).json()["items"]
+
+    assert list_counts(cities) == [("Łódź", 1)]

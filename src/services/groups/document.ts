@@ -1,1 +1,5 @@
-export interface DocumentServices {}
+import type { DocumentPickerService } from '@/services/documentPicker';
+
+export interface DocumentServices {
+  documentPicker: DocumentPickerService;
+}

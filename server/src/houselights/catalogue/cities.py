@@ -14,6 +14,7 @@ from houselights.cities.countries import get_country_name
 from houselights.cities.service import find_cities_by_name
 from houselights.cities.table import City
 from houselights.core.geo import Position, calculate_distance_m
+from houselights.core.text import normalize_name
 from houselights.events.models import Event, Venue
 
 
@@ -23,10 +24,15 @@ class CityGroup:
     venue_ids: list[UUID] = field(default_factory=list)
 
 
-async def list_cities(db_session: AsyncSession, user_id: UUID) -> list[CatalogueCity]:
-    """Return every city, the most visited first."""
+async def list_cities(
+    db_session: AsyncSession, user_id: UUID, query: str = ""
+) -> list[CatalogueCity]:
+    """Return the cities whose name, region or country contains `query`, by count."""
     groups = await group_venues_by_city(db_session, user_id)
-    cities = (group.city for group in groups.values())
+    search_text = normalize_name(query)
+    cities = (
+        group.city for group in groups.values() if search_text in _build_search_text(group.city)
+    )
     return sorted(cities, key=lambda city: (-city.event_count, city.name))
 
 
@@ -53,6 +59,10 @@ async def group_venues_by_city(db_session: AsyncSession, user_id: UUID) -> dict[
         group.city.event_count += venue.event_count
         group.venue_ids.append(venue.id)
     return groups
+
+
+def _build_search_text(city: CatalogueCity) -> str:
+    return normalize_name(f"{city.name} {city.region or ''} {city.country_name or ''}")
 
 
 def _choose_city(venue: Row[Any], namesakes: list[City]) -> City | None:

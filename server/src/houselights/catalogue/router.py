@@ -57,10 +57,10 @@ async def list_catalogue_artists(
 
 @router.get("/catalogue/cities")
 async def list_catalogue_cities(
-    user: CurrentUser, db_session: DatabaseSession
+    user: CurrentUser, db_session: DatabaseSession, q: SearchQuery = ""
 ) -> Page[CatalogueCity]:
     """One page with every city, because the map shows them all."""
-    return Page(items=await cities.list_cities(db_session, user.id), next_cursor=None)
+    return Page(items=await cities.list_cities(db_session, user.id, q), next_cursor=None)
 
 
 @router.get("/catalogue/dates")

@@ -1,3 +1,4 @@
+import { deviceDocumentPicker } from '@/services/adapters/documentPicker';
 import type { DocumentServices } from '@/services/groups/document';
 
-export const documentAdapters: DocumentServices = {};
+export const documentAdapters: DocumentServices = { documentPicker: deviceDocumentPicker };

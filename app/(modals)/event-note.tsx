@@ -1,0 +1,1 @@
+export { EventNoteScreen as default } from '@/screens/EventNoteScreen';

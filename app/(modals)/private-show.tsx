@@ -1,0 +1,1 @@
+export { PrivateEventScreen as default } from '@/screens/PrivateEventScreen';

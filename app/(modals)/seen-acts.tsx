@@ -1,0 +1,1 @@
+export { SeenActsScreen as default } from '@/screens/SeenActsScreen';

@@ -1,0 +1,1 @@
+export { CatalogueShowsScreen as default } from '@/screens/CatalogueShowsScreen';

@@ -1,0 +1,1 @@
+export { HistoryImportScreen as default } from '@/screens/HistoryImportScreen';

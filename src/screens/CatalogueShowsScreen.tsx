@@ -1,0 +1,43 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderButton } from '@/components/HeaderButton';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { MemberOnly } from '@/features/auth/MemberOnly';
+import { CatalogueSummaryLine } from '@/features/catalogue/CatalogueSummaryLine';
+import { CatalogueTimeline } from '@/features/catalogue/CatalogueTimeline';
+import { EmptyView } from '@/components/EmptyView';
+
+type ShowsParameters = Partial<Record<'title' | 'artistId' | 'isPublic' | 'cityId', string>>;
+
+/** The member's events with one artist or in one city. */
+export function CatalogueShowsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { title, artistId, isPublic, cityId } = useLocalSearchParams<ShowsParameters>();
+  const filters = { artistId, cityId };
+
+  return (
+    <>
+      <ScreenHeader
+        title={title ?? t('catalogue.title')}
+        actions={
+          isPublic === 'true' && (
+            <HeaderButton
+              label={t('catalogue.artistPage')}
+              onPress={() => router.push(`/artists/${artistId}`)}
+            />
+          )
+        }
+      />
+      <MemberOnly>
+        <CatalogueTimeline
+          filters={filters}
+          header={<CatalogueSummaryLine filters={filters} />}
+          emptyView={<EmptyView icon="ticket" title={t('catalogue.noShowsLeft')} />}
+        />
+      </MemberOnly>
+    </>
+  );
+}
