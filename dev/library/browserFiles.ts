@@ -11,9 +11,11 @@ interface ExifValues {
   longitude?: number;
 }
 
-export function chooseFiles(): Promise<File[]> {
+const MEDIA_INPUT_ATTRIBUTES = { multiple: true, accept: 'image/*,video/*,.heic' };
+
+export function chooseFiles(attributes = MEDIA_INPUT_ATTRIBUTES): Promise<File[]> {
   const input = document.createElement('input');
-  Object.assign(input, { type: 'file', multiple: true, accept: 'image/*,video/*,.heic' });
+  Object.assign(input, { type: 'file', ...attributes });
   return new Promise((resolve) => {
     input.addEventListener('change', () => resolve([...(input.files ?? [])]));
     input.addEventListener('cancel', () => resolve([]));
