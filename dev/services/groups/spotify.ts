@@ -1,3 +1,5 @@
 import type { SpotifyServices } from '@/services/groups/spotify';
 
-export const spotifyFakes: SpotifyServices = {};
+import { fakeSpotifyAuthorization } from '../fakeSpotifyAuthorization';
+
+export const spotifyFakes: SpotifyServices = { spotifyAuthorization: fakeSpotifyAuthorization };

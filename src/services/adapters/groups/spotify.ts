@@ -1,3 +1,6 @@
+import { deviceSpotifyAuthorization } from '@/services/adapters/spotifyAuthorization';
 import type { SpotifyServices } from '@/services/groups/spotify';
 
-export const spotifyAdapters: SpotifyServices = {};
+export const spotifyAdapters: SpotifyServices = {
+  spotifyAuthorization: deviceSpotifyAuthorization,
+};
