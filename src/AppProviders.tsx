@@ -1,8 +1,9 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { monitorConnectivity } from '@/api/connectivity';
 import { i18n } from '@/i18n';
 import { ServicesContext, type Services } from '@/services';
 
@@ -13,6 +14,8 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, queryClient, children }: AppProvidersProps): ReactNode {
+  useEffect(() => monitorConnectivity(services.network), [services]);
+
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>

@@ -2,7 +2,6 @@ import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { configureApiClient } from '@/api/client';
-import { monitorConnectivity } from '@/api/connectivity';
 import { getErrorMessage } from '@/api/errors';
 import { persistCache } from '@/api/persistedCache';
 import { createQueryClient } from '@/api/queryClient';
@@ -60,7 +59,6 @@ export async function startApp(services: Services): Promise<AppRuntime> {
 
   const queryClient = createQueryClient((error) => showToast(getErrorMessage(error)));
   const stopAccountCache = await startAccountCache(queryClient, services);
-  const stopConnectivityMonitor = monitorConnectivity(services.network);
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
@@ -69,7 +67,6 @@ export async function startApp(services: Services): Promise<AppRuntime> {
     queryClient,
     stop() {
       stopAccountCache();
-      stopConnectivityMonitor();
       appStateSubscription.remove();
     },
   };

@@ -8,7 +8,8 @@ import { AppProviders } from '@/AppProviders';
 import type { Services } from '@/services';
 import { deviceNavigation } from '@/services/adapters/navigation';
 import { startApp, type AppRuntime } from '@/startApp';
-import { startSession, type Session } from '@/stores/sessionStore';
+import { hydrateStore } from '@/stores/createPersistedStore';
+import { startSession, useSessionStore, type Session } from '@/stores/sessionStore';
 
 import { FAKE_API_URL, fakeApi } from './fakeApi';
 import { createMemoryStorage } from './memoryStorage';
@@ -55,7 +56,9 @@ async function mountApp(services: Services, url: string) {
 
 /** Renders the real routes with the native navigators, fake services and `fakeApi`. */
 export async function renderApp({ url = '/', session, services }: RenderAppOptions = {}) {
+  const secureStorage = createMemoryStorage();
   if (session) {
+    await hydrateStore(useSessionStore, secureStorage);
     startSession(session);
   }
   await mountApp(
@@ -63,7 +66,7 @@ export async function renderApp({ url = '/', session, services }: RenderAppOptio
       ...fakeServices,
       http: { baseUrl: FAKE_API_URL, adapter: applyFakeNetwork(fakeApi.adapter) },
       keyValueStorage: createMemoryStorage(),
-      secureStorage: createMemoryStorage(),
+      secureStorage,
       navigation: deviceNavigation,
       ...services,
     },
@@ -96,4 +99,12 @@ export async function pressButton(name: string | RegExp) {
 export async function answerDialog(buttonName: string) {
   const dialog = within(await screen.findByTestId('dialog'));
   await user.press(dialog.getByRole('button', { name: buttonName }));
+}
+
+/** Scopes queries to one tab. Native tabs mount all five. */
+export function withinTab(label: string) {
+  const [tab] = screen.container.queryAll(
+    (element) => element.type.startsWith('RNSTabsScreen') && element.props.title === label,
+  );
+  return within(tab);
 }

@@ -1,1 +1,3 @@
 export { TabsLayout as default } from '@/screens/layouts/TabsLayout';
+
+export const unstable_settings = { anchor: '(popular)' };

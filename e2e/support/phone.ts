@@ -60,7 +60,12 @@ export class Phone {
 
   /** Saves screenshots/<project>/<name>.png once the images and their fade-in have finished. */
   async captureScreen(name: string) {
-    await this.page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await this.page.waitForFunction(() =>
+      [...document.images].every((image) => {
+        image.loading = 'eager';
+        return image.complete;
+      }),
+    );
     await this.page.waitForTimeout(700);
     const directory = this.testInfo.project.name.replace('screenshots-', '');
     await this.page.screenshot({ path: `screenshots/${directory}/${name}.png` });

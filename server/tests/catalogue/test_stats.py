@@ -73,7 +73,7 @@ def test_top_countries_have_names(member_client, history):
 
 
 def test_year_is_the_venues_local_year(member_client, create_venue, create_event):
-    tokyo_venue = create_venue("Liquidroom", lat=35.65, lng=139.71)
+    tokyo_venue = create_venue("Liquidroom", lat=35.65, lng=139.71, time_zone="Asia/Tokyo")
     event = create_event(
         "Countdown", venue=tokyo_venue, starts_at=datetime(2023, 12, 31, 15, 30, tzinfo=UTC)
     )

@@ -1,7 +1,7 @@
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
-import { pressButton, renderApp, restartApp, user } from '@test/renderApp';
+import { pressButton, renderApp, restartApp, user, withinTab } from '@test/renderApp';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 const liveEvent = createEvent({ mediaCount: 12 });
@@ -54,7 +54,7 @@ it('loads the next page at the end of the list', async () => {
 it('shows placeholders while the events load', async () => {
   await renderApp();
 
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(withinTab('Popular').getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 it('offers to add a show when there are none', async () => {

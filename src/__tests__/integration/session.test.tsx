@@ -2,7 +2,7 @@ import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { createPage, fakeApi, FakeHttpError } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { createUser } from '@test/fixtures/users';
-import { advanceTime, memberSession, renderApp, restartApp } from '@test/renderApp';
+import { advanceTime, memberSession, renderApp, restartApp, withinTab } from '@test/renderApp';
 import { act, screen } from 'expo-router/testing-library';
 
 import { endSession, getSession, startSession } from '@/stores/sessionStore';
@@ -74,7 +74,7 @@ it('shows the offline banner when the network disconnects', async () => {
 
   await setConnection('offline');
 
-  expect(screen.getAllByText(/Showing what’s saved/)[0]).toBeOnTheScreen();
+  expect(withinTab('Profile').getByText(/Showing what’s saved/)).toBeOnTheScreen();
 });
 
 it('loads the screen when Wi-Fi regains internet without a network event', async () => {
