@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '@/features/spotify/redirectSystemPath';
+export { resolveIncomingLink as redirectSystemPath } from '@/utils/incomingLinks';

@@ -6,6 +6,7 @@ import type { KeyValueStorage } from '@/services/storage';
 import { API_BASE_URL } from '../apiBaseUrl';
 import { fakeServices } from '../services';
 import { applyFakeNetwork } from '../services/fakeNetwork';
+import { previewDocumentPicker } from './previewDocumentPicker';
 import { previewLibraryServices } from './previewLibraryServices';
 import { PreviewStack } from './PreviewStack';
 import { PreviewTabs } from './PreviewTabs';
@@ -21,6 +22,7 @@ export const previewServices: Services = {
   ...fakeServices,
   ...previewLibraryServices,
   http: { baseUrl: API_BASE_URL, adapter: applyFakeNetwork(getAdapter('xhr')) },
+  documentPicker: previewDocumentPicker,
   keyValueStorage: browserStorage,
   webSocket: previewWebSocket,
   secureStorage: browserStorage,

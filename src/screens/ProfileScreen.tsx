@@ -3,13 +3,14 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCatalogueSummaryOptions, getGalleryCountsOptions } from '@/api/generated';
+import { getGalleryCountsOptions } from '@/api/generated';
 import { useScreenQuery } from '@/api/queries';
 import { HeaderButton } from '@/components/HeaderButton';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useCurrentUser } from '@/features/auth/useCurrentUser';
+import { useCatalogueSummary } from '@/features/catalogue/useCatalogueSummary';
 import { CheckInQueueNotices } from '@/features/checkins/CheckInQueueNotices';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { GuestProfile } from '@/features/profile/GuestProfile';
@@ -24,7 +25,7 @@ function MemberProfile(): ReactNode {
   const router = useRouter();
   const queryClient = useQueryClient();
   const userQuery = useCurrentUser();
-  const { data: catalogue } = useScreenQuery(getCatalogueSummaryOptions());
+  const { data: catalogue } = useCatalogueSummary();
   const { data: galleryCounts } = useScreenQuery(getGalleryCountsOptions());
 
   return (

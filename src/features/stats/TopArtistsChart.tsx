@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,14 @@ import { Circle, G, Line, Polyline } from 'react-native-svg';
 import type { TopArtist } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Artwork } from '@/components/Artwork';
-import { roundedCorners, spacing, useThemeColors, type ThemeColors } from '@/theme';
+import { Touchable } from '@/components/Touchable';
+import {
+  MIN_TARGET_SIZE,
+  roundedCorners,
+  spacing,
+  useThemeColors,
+  type ThemeColors,
+} from '@/theme';
 import { formatNumber } from '@/utils/text';
 
 import { ChartCanvas, ChartLabel } from './ChartCanvas';
@@ -98,13 +106,23 @@ function CumulativeLines({ artists, years }: TopArtistsChartProps): ReactNode {
 export function TopArtistsChart({ artists, years }: TopArtistsChartProps): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const router = useRouter();
   const hasChart = years.length > 1;
 
   return (
     <>
       {hasChart && <CumulativeLines artists={artists} years={years} />}
       {artists.map((artist, index) => (
-        <View key={artist.id} accessible style={styles.legendRow}>
+        <Touchable
+          key={artist.id}
+          style={styles.legendRow}
+          onPress={() =>
+            router.push({
+              pathname: '/catalogue/shows',
+              params: { artistId: artist.id, title: artist.name },
+            })
+          }
+        >
           {hasChart && (
             <View style={[styles.swatch, { backgroundColor: getSeriesColor(colors, index) }]} />
           )}
@@ -121,14 +139,20 @@ export function TopArtistsChart({ artists, years }: TopArtistsChartProps): React
           <AppText variant="detail" color="secondaryText">
             {t('stats.showCount', { count: artist.eventCount })}
           </AppText>
-        </View>
+        </Touchable>
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  legendRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  legendRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: MIN_TARGET_SIZE,
+    marginVertical: -6,
+  },
   swatch: { ...roundedCorners.full, width: 4, height: 24 },
   name: { flex: 1, marginRight: spacing.xs },
 });
