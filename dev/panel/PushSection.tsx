@@ -5,7 +5,11 @@ import { pressFakeReminder, useFakeRemindersStore } from '../services/fakeRemind
 import { PanelSection, PanelSelect } from './controls';
 
 const PERMISSIONS = ['undetermined', 'granted', 'denied'] as const;
-const TEST_MESSAGE = { title: 'Test notification', body: 'Sent from the dev panel.', eventId: null };
+const TEST_MESSAGE = {
+  title: 'Test notification',
+  body: 'Sent from the dev panel.',
+  eventId: null,
+};
 
 export function PushSection(): ReactNode {
   const registrationCount = useFakePushStore((state) => state.registrations.length);
@@ -17,7 +21,12 @@ export function PushSection(): ReactNode {
       <button disabled={registrationCount === 0} onClick={() => emitTestPush(TEST_MESSAGE)}>
         Send a test push
       </button>
-      <PanelSelect label="Reminder permission" options={PERMISSIONS} value={permission} onChange={(value) => useFakeRemindersStore.setState({ permission: value })} />
+      <PanelSelect
+        label="Reminder permission"
+        options={PERMISSIONS}
+        value={permission}
+        onChange={(value) => useFakeRemindersStore.setState({ permission: value })}
+      />
       {scheduled.map(({ eventId, title, timestamp }) => (
         <button key={eventId} onClick={() => pressFakeReminder(eventId)}>
           {title} ({new Date(timestamp).toLocaleString()})

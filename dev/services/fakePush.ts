@@ -15,16 +15,20 @@ export function emitTestPush(message: PushMessage): void {
 /** Records registrations and emits test messages. The server's own messages still arrive. */
 export const fakePush: PushService = {
   register(sessionToken) {
-    useFakePushStore.setState(({ registrations }) => ({ registrations: [...registrations, { sessionToken }] }));
+    useFakePushStore.setState(({ registrations }) => ({
+      registrations: [...registrations, { sessionToken }],
+    }));
     return webSocketPush.register(sessionToken);
   },
   onMessage(listener) {
     const unsubscribeFromServer = webSocketPush.onMessage(listener);
-    const unsubscribeFromTests = useFakePushStore.subscribe(({ lastTestMessage }, previousState) => {
-      if (lastTestMessage && lastTestMessage !== previousState.lastTestMessage) {
-        listener(lastTestMessage);
-      }
-    });
+    const unsubscribeFromTests = useFakePushStore.subscribe(
+      ({ lastTestMessage }, previousState) => {
+        if (lastTestMessage && lastTestMessage !== previousState.lastTestMessage) {
+          listener(lastTestMessage);
+        }
+      },
+    );
     return () => {
       unsubscribeFromServer();
       unsubscribeFromTests();

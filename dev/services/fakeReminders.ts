@@ -16,7 +16,8 @@ export function pressFakeReminder(eventId: string): void {
 export const fakeReminders: ReminderService = {
   getPermission: async () => useFakeRemindersStore.getState().permission,
   async requestPermission() {
-    const permission = useFakeRemindersStore.getState().permission === 'denied' ? 'denied' : 'granted';
+    const permission =
+      useFakeRemindersStore.getState().permission === 'denied' ? 'denied' : 'granted';
     useFakeRemindersStore.setState({ permission });
     return permission;
   },

@@ -10,13 +10,18 @@ interface FakeConnection {
   isClosed: boolean;
 }
 
-export const useFakeWebSocketStore = createFakeStore<{ connections: FakeConnection[] }>('webSocket', { connections: [] });
+export const useFakeWebSocketStore = createFakeStore<{ connections: FakeConnection[] }>(
+  'webSocket',
+  { connections: [] },
+);
 
 /** Records connections and opens none. The test plays the server through `handlers`. */
 export const fakeWebSocket: WebSocketTransport = {
   connect(url, handlers) {
     const connection: FakeConnection = { url, handlers, sentCommands: [], isClosed: false };
-    useFakeWebSocketStore.setState(({ connections }) => ({ connections: [...connections, connection] }));
+    useFakeWebSocketStore.setState(({ connections }) => ({
+      connections: [...connections, connection],
+    }));
     return {
       send: (text) => connection.sentCommands.push(JSON.parse(text)),
       close() {

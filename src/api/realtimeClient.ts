@@ -8,9 +8,13 @@ export type EventMessage =
   | { type: 'event_counts'; eventId: string; checkinCount: number; mediaCount: number }
   | { type: 'event_media_changed'; eventId: string };
 
-export type ServerMessage = EventMessage | { type: 'authenticated' } | { type: 'notification'; notification: InboxNotification };
+export type ServerMessage =
+  | EventMessage
+  | { type: 'authenticated' }
+  | { type: 'notification'; notification: InboxNotification };
 
-type Command = { type: 'authenticate'; token: string } | { type: 'subscribe' | 'unsubscribe'; eventId: string };
+type Command =
+  { type: 'authenticate'; token: string } | { type: 'subscribe' | 'unsubscribe'; eventId: string };
 
 interface RealtimeOptions {
   transport: WebSocketTransport;
@@ -143,9 +147,15 @@ export class RealtimeClient {
       return;
     }
     // The jitter keeps a whole venue from reconnecting in the same instant.
-    const maxDelayMs = Math.min(MAX_RECONNECT_DELAY_MS, BASE_RECONNECT_DELAY_MS * 2 ** this.failureCount);
+    const maxDelayMs = Math.min(
+      MAX_RECONNECT_DELAY_MS,
+      BASE_RECONNECT_DELAY_MS * 2 ** this.failureCount,
+    );
     this.failureCount += 1;
-    this.reconnectTimer = setTimeout(() => this.reconnect(), maxDelayMs * (0.5 + Math.random() / 2));
+    this.reconnectTimer = setTimeout(
+      () => this.reconnect(),
+      maxDelayMs * (0.5 + Math.random() / 2),
+    );
   }
 }
 

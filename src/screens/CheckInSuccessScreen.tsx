@@ -22,7 +22,9 @@ function HeadlinerBanner({ standing }: { standing: HeadlinerStanding }): ReactNo
     <View style={styles.banner}>
       <AppIcon name="trophy" color="award" />
       <AppText variant="detailStrong" color="award" style={styles.wrappingText}>
-        {rank === null ? t('checkins.success.fanPoints', { artistName, points }) : t('checkins.success.rank', { artistName, rank })}
+        {rank === null
+          ? t('checkins.success.fanPoints', { artistName, points })
+          : t('checkins.success.rank', { artistName, rank })}
       </AppText>
     </View>
   );
@@ -43,12 +45,18 @@ export function CheckInSuccessScreen(): ReactNode {
     <SheetContent>
       <View style={styles.heading}>
         <AppIcon name="checkCircle" size={28} color="success" />
-        <AppText role="heading" variant="subtitle" style={styles.wrappingText}>{t('checkins.success.title')}</AppText>
+        <AppText role="heading" variant="subtitle" style={styles.wrappingText}>
+          {t('checkins.success.title')}
+        </AppText>
       </View>
       <CheckInTicket {...result} />
       {headliner && <HeadlinerBanner standing={headliner} />}
       <View style={styles.actions}>
-        <Button icon="photos" label={t('checkins.success.addPhotos')} onPress={() => router.replace({ pathname: '/share-media', params: { eventId } })} />
+        <Button
+          icon="photos"
+          label={t('checkins.success.addPhotos')}
+          onPress={() => router.replace({ pathname: '/share-media', params: { eventId } })}
+        />
         <Button variant="plain" size="small" label={t('common.done')} onPress={closeScreen} />
       </View>
     </SheetContent>
@@ -56,8 +64,21 @@ export function CheckInSuccessScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  banner: { ...roundedCorners.large, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.lg, backgroundColor: colors.awardFill },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  banner: {
+    ...roundedCorners.large,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    backgroundColor: colors.awardFill,
+  },
   wrappingText: { flexShrink: 1 },
   actions: { gap: spacing.xs },
 }));

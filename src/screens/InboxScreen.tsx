@@ -31,7 +31,10 @@ function InboxList(): ReactNode {
           icon="bell"
           title={t('notifications.inbox.emptyTitle')}
           message={t('notifications.inbox.emptyMessage')}
-          action={{ label: t('notifications.inbox.emptyAction'), onPress: () => router.navigate('/search') }}
+          action={{
+            label: t('notifications.inbox.emptyAction'),
+            onPress: () => router.navigate('/search'),
+          }}
         />
       }
     />
@@ -46,7 +49,13 @@ export function InboxScreen(): ReactNode {
     <>
       <ScreenHeader
         title={t('notifications.inbox.title')}
-        actions={<HeaderButton icon="settings" label={t('notifications.inbox.settings')} onPress={() => router.push('/settings/notifications')} />}
+        actions={
+          <HeaderButton
+            icon="settings"
+            label={t('notifications.inbox.settings')}
+            onPress={() => router.push('/settings/notifications')}
+          />
+        }
       />
       <MemberOnly>
         <InboxList />

@@ -19,7 +19,10 @@ export interface QueuedCheckIn {
 
 export type QueuedCheckInKey = Pick<QueuedCheckIn, 'userId' | 'eventId'>;
 
-export const useCheckInQueueStore = createPersistedStore<{ checkIns: QueuedCheckIn[] }>({ name: 'check-in-queue', version: 1 }, { checkIns: [] });
+export const useCheckInQueueStore = createPersistedStore<{ checkIns: QueuedCheckIn[] }>(
+  { name: 'check-in-queue', version: 1 },
+  { checkIns: [] },
+);
 
 function hasKey(checkIn: QueuedCheckIn, key: QueuedCheckInKey): boolean {
   return checkIn.userId === key.userId && checkIn.eventId === key.eventId;

@@ -19,7 +19,13 @@ import { QueuedCheckInNotice } from './CheckInQueueNotices';
 import { useCheckIn } from './useCheckIn';
 
 /** Before the window opens no position can help, so the press does not ask for one. */
-function EarlyCheckInButton({ event, geofence }: { event: EventDetail; geofence: Geofence }): ReactNode {
+function EarlyCheckInButton({
+  event,
+  geofence,
+}: {
+  event: EventDetail;
+  geofence: Geofence;
+}): ReactNode {
   const { t } = useTranslation();
   const explainWindow = useMemberAction(() => showToast(t('checkins.outsideGeofence')));
   const hint = event.isStartEstimated
@@ -31,8 +37,15 @@ function EarlyCheckInButton({ event, geofence }: { event: EventDetail; geofence:
 
   return (
     <>
-      <Button variant="secondary" icon="navigate" label={t('checkins.checkIn')} onPress={explainWindow} />
-      <AppText variant="footnote" color="secondaryText" align="center">{hint}</AppText>
+      <Button
+        variant="secondary"
+        icon="navigate"
+        label={t('checkins.checkIn')}
+        onPress={explainWindow}
+      />
+      <AppText variant="footnote" color="secondaryText" align="center">
+        {hint}
+      </AppText>
     </>
   );
 }
@@ -42,7 +55,14 @@ function MediaCheckInButton(): ReactNode {
   const router = useRouter();
   const openImport = useMemberAction(() => router.push('/import'));
 
-  return <Button variant="secondary" icon="photos" label={t('checkins.checkInWithPhoto')} onPress={openImport} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="photos"
+      label={t('checkins.checkInWithPhoto')}
+      onPress={openImport}
+    />
+  );
 }
 
 export function CheckInButton({ event }: { event: EventDetail }): ReactNode {
@@ -63,7 +83,8 @@ export function CheckInButton({ event }: { event: EventDetail }): ReactNode {
       return <MediaCheckInButton />;
     }
     const isWaiting = queuedCheckIn?.refusalMessage === null && !isPending;
-    const idleLabel = event.status === 'published' && !isWaiting ? 'checkins.checkInForPoints' : 'checkins.checkIn';
+    const idleLabel =
+      event.status === 'published' && !isWaiting ? 'checkins.checkInForPoints' : 'checkins.checkIn';
     return (
       <Button
         variant={isWaiting ? 'secondary' : 'primary'}

@@ -21,7 +21,8 @@ export function CheckInTasks(): null {
 
   async function replayQueue(memberSession: Session): Promise<void> {
     for (const { userId, eventId, eventTitle } of useCheckInQueueStore.getState().checkIns) {
-      const outcome = userId === memberSession.userId ? await sendQueuedCheckIn(memberSession, eventId) : null;
+      const outcome =
+        userId === memberSession.userId ? await sendQueuedCheckIn(memberSession, eventId) : null;
       if (outcome?.type === 'refused') {
         showToast(t('checkins.queue.refusedTitle', { title: eventTitle }));
       } else if (outcome?.type === 'created' || outcome?.type === 'duplicate') {
@@ -34,7 +35,10 @@ export function CheckInTasks(): null {
 
   const replay = useMutation({ ...CHECK_IN_MUTATION_OPTIONS, mutationFn: replayQueue });
   const replayIfIdle = useEffectEvent(() => {
-    if (session && queryClient.isMutating({ mutationKey: CHECK_IN_MUTATION_OPTIONS.mutationKey }) === 0) {
+    if (
+      session &&
+      queryClient.isMutating({ mutationKey: CHECK_IN_MUTATION_OPTIONS.mutationKey }) === 0
+    ) {
       replay.mutate(session);
     }
   });

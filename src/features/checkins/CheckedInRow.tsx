@@ -18,7 +18,10 @@ export function CheckedInRow({ event }: { event: EventDetail }): ReactNode {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const session = useSession();
-  const removal = useMutation({ ...removeCheckinMutation(), onSuccess: () => showToast(t('checkins.removal.done')) });
+  const removal = useMutation({
+    ...removeCheckinMutation(),
+    onSuccess: () => showToast(t('checkins.removal.done')),
+  });
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -37,14 +40,32 @@ export function CheckedInRow({ event }: { event: EventDetail }): ReactNode {
   function openMenu(): void {
     showActionMenu({
       title: t('checkins.menuTitle'),
-      message: t(event.viewer?.checkinMethod === 'media' ? 'checkins.methods.media' : 'checkins.methods.location'),
-      actions: [{ label: t('checkins.removal.action'), icon: 'trash', isDestructive: true, onPress: () => void confirmRemoval() }],
+      message: t(
+        event.viewer?.checkinMethod === 'media'
+          ? 'checkins.methods.media'
+          : 'checkins.methods.location',
+      ),
+      actions: [
+        {
+          label: t('checkins.removal.action'),
+          icon: 'trash',
+          isDestructive: true,
+          onPress: () => void confirmRemoval(),
+        },
+      ],
     });
   }
 
   return (
     <View style={styles.row}>
-      <Button variant="success" icon="checkCircle" label={t('checkins.checkedIn')} isLoading={removal.isPending} onPress={() => showToast(t('checkins.alreadyCheckedIn'))} style={styles.button} />
+      <Button
+        variant="success"
+        icon="checkCircle"
+        label={t('checkins.checkedIn')}
+        isLoading={removal.isPending}
+        onPress={() => showToast(t('checkins.alreadyCheckedIn'))}
+        style={styles.button}
+      />
       <IconButton icon="more" label={t('checkins.options')} onPress={openMenu} />
     </View>
   );

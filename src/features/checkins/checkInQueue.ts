@@ -1,7 +1,11 @@
 import { formatBearerHeader } from '@/api/client';
 import { getErrorCode, getErrorMessage, getErrorStatus } from '@/api/errors';
 import { createCheckin, type CheckInRequest, type CheckInResponse } from '@/api/generated';
-import { findQueuedCheckIn, removeQueuedCheckIn, saveQueuedCheckIn } from '@/stores/checkInQueueStore';
+import {
+  findQueuedCheckIn,
+  removeQueuedCheckIn,
+  saveQueuedCheckIn,
+} from '@/stores/checkInQueueStore';
 import { getSession, type Session } from '@/stores/sessionStore';
 
 export type CheckInOutcome =
@@ -20,7 +24,11 @@ export const CHECK_IN_MUTATION_OPTIONS = {
 
 const REFUSAL_STATUSES = [404, 422];
 
-async function sendRequest(session: Session, eventId: string, request: CheckInRequest): Promise<CheckInOutcome> {
+async function sendRequest(
+  session: Session,
+  eventId: string,
+  request: CheckInRequest,
+): Promise<CheckInOutcome> {
   try {
     const { data } = await createCheckin({
       path: { event_id: eventId },
@@ -41,14 +49,26 @@ async function sendRequest(session: Session, eventId: string, request: CheckInRe
 }
 
 /** Stores a request before it is sent, so that closing the app cannot lose it. */
-export function enqueueCheckIn(session: Session, event: { id: string; title: string }, request: CheckInRequest): void {
+export function enqueueCheckIn(
+  session: Session,
+  event: { id: string; title: string },
+  request: CheckInRequest,
+): void {
   const key = { userId: session.userId, eventId: event.id };
   const earlierRequests = findQueuedCheckIn(key)?.requests ?? [];
-  saveQueuedCheckIn({ ...key, eventTitle: event.title, requests: [...earlierRequests, request], refusalMessage: null });
+  saveQueuedCheckIn({
+    ...key,
+    eventTitle: event.title,
+    requests: [...earlierRequests, request],
+    refusalMessage: null,
+  });
 }
 
 /** Sends the event's stored requests until one is accepted. Returns null if there were none. */
-export async function sendQueuedCheckIn(session: Session, eventId: string): Promise<CheckInOutcome | null> {
+export async function sendQueuedCheckIn(
+  session: Session,
+  eventId: string,
+): Promise<CheckInOutcome | null> {
   const key = { userId: session.userId, eventId };
   const request = findQueuedCheckIn(key)?.requests[0];
   if (!request || getSession()?.token !== session.token) {
@@ -66,6 +86,10 @@ export async function sendQueuedCheckIn(session: Session, eventId: string): Prom
     return outcome;
   }
   const requests = checkIn.requests.slice(1);
-  saveQueuedCheckIn({ ...checkIn, requests, refusalMessage: requests.length === 0 ? outcome.message : null });
+  saveQueuedCheckIn({
+    ...checkIn,
+    requests,
+    refusalMessage: requests.length === 0 ? outcome.message : null,
+  });
   return requests.length === 0 ? outcome : sendQueuedCheckIn(session, eventId);
 }

@@ -8,4 +8,6 @@ export interface CheckInResult {
 }
 
 /** The check-in that the success sheet shows. */
-export const useCheckInResultStore = create<{ result: CheckInResult | null }>(() => ({ result: null }));
+export const useCheckInResultStore = create<{ result: CheckInResult | null }>(() => ({
+  result: null,
+}));

@@ -63,7 +63,12 @@ export function useCheckIn(event: EventDetail): CheckInControls {
       return { type: 'noPosition' };
     }
     const { lat, lng, isMocked, timestamp } = position;
-    enqueueCheckIn(memberSession, event, { lat, lng, isMocked, capturedAt: new Date(timestamp).toISOString() });
+    enqueueCheckIn(memberSession, event, {
+      lat,
+      lng,
+      isMocked,
+      capturedAt: new Date(timestamp).toISOString(),
+    });
     return sendCheckIn(memberSession);
   }
 

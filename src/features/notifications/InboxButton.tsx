@@ -14,7 +14,10 @@ export function InboxButton(): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const unreadCount = useScreenQuery(getInboxSummaryOptions()).data?.unreadCount ?? 0;
-  const label = unreadCount > 0 ? t('notifications.inbox.buttonWithUnread', { count: unreadCount }) : t('notifications.inbox.title');
+  const label =
+    unreadCount > 0
+      ? t('notifications.inbox.buttonWithUnread', { count: unreadCount })
+      : t('notifications.inbox.title');
 
   return (
     <View>
@@ -25,5 +28,14 @@ export function InboxButton(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  dot: { ...roundedCorners.full, position: 'absolute', top: 9, right: 10, width: 10, height: 10, pointerEvents: 'none', backgroundColor: colors.live },
+  dot: {
+    ...roundedCorners.full,
+    position: 'absolute',
+    top: 9,
+    right: 10,
+    width: 10,
+    height: 10,
+    pointerEvents: 'none',
+    backgroundColor: colors.live,
+  },
 }));

@@ -19,7 +19,9 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
   const router = useRouter();
   const { kind, title, body, eventId, isRead, createdAt } = notification;
   const time = formatInstant(createdAt, 'dateTime');
-  const label = [!isRead && t('notifications.inbox.unread'), title, body, time].filter(Boolean).join(', ');
+  const label = [!isRead && t('notifications.inbox.unread'), title, body, time]
+    .filter(Boolean)
+    .join(', ');
 
   const content = (
     <>
@@ -28,22 +30,56 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
       </View>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="detail" color="secondaryText">{body}</AppText>
-        <AppText variant="label" color={isRead ? 'secondaryText' : 'primary'}>{time}</AppText>
+        <AppText variant="detail" color="secondaryText">
+          {body}
+        </AppText>
+        <AppText variant="label" color={isRead ? 'secondaryText' : 'primary'}>
+          {time}
+        </AppText>
       </View>
       {!isRead && <View style={styles.unreadDot} />}
     </>
   );
 
   if (eventId === null) {
-    return <View accessible aria-label={label} style={styles.row}>{content}</View>;
+    return (
+      <View accessible aria-label={label} style={styles.row}>
+        {content}
+      </View>
+    );
   }
-  return <Touchable aria-label={label} onPress={() => router.push(`/events/${eventId}`)} style={styles.row}>{content}</Touchable>;
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => router.push(`/events/${eventId}`)}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  iconCircle: { ...roundedCorners.full, width: 44, height: 44, alignItems: 'center', justifyContent: 'center', backgroundColor: applyOpacity(colors.primary, 0.12) },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  iconCircle: {
+    ...roundedCorners.full,
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: applyOpacity(colors.primary, 0.12),
+  },
   text: { flex: 1, gap: spacing.xxs },
-  unreadDot: { ...roundedCorners.full, width: 10, height: 10, marginTop: 6, backgroundColor: colors.primary },
+  unreadDot: {
+    ...roundedCorners.full,
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    backgroundColor: colors.primary,
+  },
 }));

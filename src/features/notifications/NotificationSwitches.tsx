@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNotificationSettingsOptions, updateNotificationSetting, type NotificationKind } from '@/api/generated';
+import {
+  getNotificationSettingsOptions,
+  updateNotificationSetting,
+  type NotificationKind,
+} from '@/api/generated';
 import { useScreenQuery } from '@/api/queries';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
@@ -17,7 +21,13 @@ import { useReminderPermission } from './useReminderPermission';
 
 const KINDS = Object.keys(NOTIFICATION_ICONS) as NotificationKind[];
 
-function KindSwitch({ kind, serverValue }: { kind: NotificationKind; serverValue: boolean }): ReactNode {
+function KindSwitch({
+  kind,
+  serverValue,
+}: {
+  kind: NotificationKind;
+  serverValue: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const [value, toggle] = useOptimisticToggle({
     key: `notification-kind:${kind}`,
@@ -25,7 +35,15 @@ function KindSwitch({ kind, serverValue }: { kind: NotificationKind; serverValue
     sendValue: (isEnabled) => updateNotificationSetting({ path: { kind }, body: { isEnabled } }),
   });
 
-  return <SwitchRow icon={NOTIFICATION_ICONS[kind]} label={t(`notifications.kinds.${kind}.label`)} description={t(`notifications.kinds.${kind}.description`)} value={value} onChange={toggle} />;
+  return (
+    <SwitchRow
+      icon={NOTIFICATION_ICONS[kind]}
+      label={t(`notifications.kinds.${kind}.label`)}
+      description={t(`notifications.kinds.${kind}.description`)}
+      value={value}
+      onChange={toggle}
+    />
+  );
 }
 
 export function NotificationSwitches(): ReactNode {
@@ -45,8 +63,17 @@ export function NotificationSwitches(): ReactNode {
           </RowGroup>
           <ReminderPermissionPrompt />
           {permission === 'denied' && (
-            <InlineMessage tone="warning" title={t('notifications.reminders.deniedTitle')} message={t('notifications.reminders.deniedMessage')}>
-              <Button variant="plain" size="small" label={t('common.openSettings')} onPress={() => void system.openSettings()} />
+            <InlineMessage
+              tone="warning"
+              title={t('notifications.reminders.deniedTitle')}
+              message={t('notifications.reminders.deniedMessage')}
+            >
+              <Button
+                variant="plain"
+                size="small"
+                label={t('common.openSettings')}
+                onPress={() => void system.openSettings()}
+              />
             </InlineMessage>
           )}
         </>

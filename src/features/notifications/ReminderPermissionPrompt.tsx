@@ -20,8 +20,18 @@ export function ReminderPermissionPrompt({ style }: { style?: StyleProp<ViewStyl
     return null;
   }
   return (
-    <InlineMessage icon="bell" title={t('notifications.reminders.promptTitle')} message={t('notifications.reminders.promptMessage')} style={style}>
-      <Button variant="plain" size="small" label={t('notifications.reminders.allow')} onPress={permissionRequest.mutate} />
+    <InlineMessage
+      icon="bell"
+      title={t('notifications.reminders.promptTitle')}
+      message={t('notifications.reminders.promptMessage')}
+      style={style}
+    >
+      <Button
+        variant="plain"
+        size="small"
+        label={t('notifications.reminders.allow')}
+        onPress={permissionRequest.mutate}
+      />
     </InlineMessage>
   );
 }

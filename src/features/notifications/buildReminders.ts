@@ -11,7 +11,9 @@ function buildReminder(event: EventCard): Reminder {
   const time = formatInstant(event.startsAt, 'time', event.timeZone);
   return {
     eventId: event.id,
-    title: event.isStartEstimated ? i18n.t('notifications.reminders.titleWithoutTime', { title }) : i18n.t('notifications.reminders.title', { title, time }),
+    title: event.isStartEstimated
+      ? i18n.t('notifications.reminders.titleWithoutTime', { title })
+      : i18n.t('notifications.reminders.title', { title, time }),
     body: i18n.t('notifications.reminders.body', { venue: formatVenue(event.venue) }),
     timestamp: Date.parse(event.startsAt) - LEAD_TIME_MS,
   };

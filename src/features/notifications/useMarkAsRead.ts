@@ -2,7 +2,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { getInboxSummaryQueryKey, listNotificationsInfiniteQueryKey, markNotificationsReadMutation, type InboxNotification } from '@/api/generated';
+import {
+  getInboxSummaryQueryKey,
+  listNotificationsInfiniteQueryKey,
+  markNotificationsReadMutation,
+  type InboxNotification,
+} from '@/api/generated';
 
 /** Marks the shown notifications as read. They keep their unread dot until the next visit. */
 export function useMarkAsRead(notifications: InboxNotification[]): void {
@@ -15,7 +20,10 @@ export function useMarkAsRead(notifications: InboxNotification[]): void {
     meta: { isReadOnly: true, hasInlineError: true },
     onSuccess: () => {
       void queryClient.invalidateQueries({ queryKey: getInboxSummaryQueryKey() });
-      void queryClient.invalidateQueries({ queryKey: listNotificationsInfiniteQueryKey(), refetchType: 'none' });
+      void queryClient.invalidateQueries({
+        queryKey: listNotificationsInfiniteQueryKey(),
+        refetchType: 'none',
+      });
     },
   });
 

@@ -19,7 +19,10 @@ export function useReminderSync(): void {
   const permission = useReminderPermission();
   const enabled = isSignedIn && permission === 'granted';
   const settings = useQuery({ ...getNotificationSettingsOptions(), enabled }).data;
-  const savedEvents = useQuery({ ...listSavedEventsOptions({ query: { segment: 'upcoming', limit: MAX_REMINDER_COUNT } }), enabled }).data?.items;
+  const savedEvents = useQuery({
+    ...listSavedEventsOptions({ query: { segment: 'upcoming', limit: MAX_REMINDER_COUNT } }),
+    enabled,
+  }).data?.items;
   const isSwitchedOff = settings?.disabledKinds.includes('saved_event');
 
   const { mutate: replaceReminders } = useMutation({

@@ -24,14 +24,20 @@ export function useLiveEvent(eventId: string, onMediaChange: () => void): void {
     const queryKey = getEventQueryKey({ path: { event_id: eventId } });
     // A different interval on each phone spreads the refetches of a crowd.
     const intervalMs = MIN_MEDIA_REFETCH_INTERVAL_MS * (1 + Math.random());
-    const reportMediaChange = debounce(() => handleMediaChange(), intervalMs, { leading: true, maxWait: intervalMs });
+    const reportMediaChange = debounce(() => handleMediaChange(), intervalMs, {
+      leading: true,
+      maxWait: intervalMs,
+    });
     let hasSubscribedBefore = false;
 
     const unsubscribe = realtimeClient.subscribeToEvent(eventId, (message) => {
       switch (message.type) {
         case 'event_counts': {
           const { checkinCount, mediaCount } = message;
-          queryClient.setQueryData<EventDetail>(queryKey, (event) => event && { ...event, checkinCount, mediaCount });
+          queryClient.setQueryData<EventDetail>(
+            queryKey,
+            (event) => event && { ...event, checkinCount, mediaCount },
+          );
           break;
         }
         case 'event_media_changed':

@@ -14,12 +14,18 @@ function subscribeToForeground(onChange: () => void): () => void {
 export function useRealtimeConnection(): void {
   const { http, webSocket } = useServices();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(subscribeToForeground, () => focusManager.isFocused());
+  const isInForeground = useSyncExternalStore(subscribeToForeground, () =>
+    focusManager.isFocused(),
+  );
 
   useEffect(() => {
     if (!isOnline || !isInForeground) {
       return;
     }
-    return realtimeClient.start({ transport: webSocket, baseUrl: http.baseUrl, onUnauthorized: expireSession });
+    return realtimeClient.start({
+      transport: webSocket,
+      baseUrl: http.baseUrl,
+      onUnauthorized: expireSession,
+    });
   }, [http, webSocket, isOnline, isInForeground]);
 }

@@ -25,12 +25,14 @@ export const checkins = {
     },
     noPosition: {
       title: 'We can’t find your location',
-      message: 'Check that Location Services are on, or try near an exit. A photo that you take here can check you in later.',
+      message:
+        'Check that Location Services are on, or try near an exit. A photo that you take here can check you in later.',
     },
   },
   queue: {
     waitingTitle: 'Check-in queued: {{title}}',
-    waiting: 'We saved where and when you tapped. It’s sent as soon as you’re back online, even after the show.',
+    waiting:
+      'We saved where and when you tapped. It’s sent as soon as you’re back online, even after the show.',
     sent: 'You’re checked in to {{title}}',
     refusedTitle: 'We couldn’t check you in to {{title}}',
     dismiss: 'Dismiss',

@@ -9,12 +9,25 @@ export const notifications = {
     emptyMessage: 'Follow artists and save shows to hear about new dates, changes and fan photos.',
     emptyAction: 'Find artists',
   },
-  switchesFootnote: 'Messages appear while Houselights is open and wait for you in your inbox. Reminders also arrive when it’s closed.',
+  switchesFootnote:
+    'Messages appear while Houselights is open and wait for you in your inbox. Reminders also arrive when it’s closed.',
   kinds: {
-    nearby_event: { label: 'New shows nearby', description: 'An artist you follow plays near your home city' },
-    saved_event: { label: 'Saved shows', description: 'A show changes, is cancelled or starts soon' },
-    missed_event_media: { label: 'Shows you missed', description: 'Fans share photos of an artist you follow' },
-    moderation_outcome: { label: 'Moderation', description: 'A moderator decides on your proposal, report or photo' },
+    nearby_event: {
+      label: 'New shows nearby',
+      description: 'An artist you follow plays near your home city',
+    },
+    saved_event: {
+      label: 'Saved shows',
+      description: 'A show changes, is cancelled or starts soon',
+    },
+    missed_event_media: {
+      label: 'Shows you missed',
+      description: 'Fans share photos of an artist you follow',
+    },
+    moderation_outcome: {
+      label: 'Moderation',
+      description: 'A moderator decides on your proposal, report or photo',
+    },
   },
   reminders: {
     channelName: 'Show reminders',

@@ -7,10 +7,17 @@ const CHANNEL_ID = 'reminders';
 
 // Without a handler, the system drops a notification that is due while the app is open.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 });
 
-function convertPermission(status: Notifications.NotificationPermissionsStatus): ReminderPermission {
+function convertPermission(
+  status: Notifications.NotificationPermissionsStatus,
+): ReminderPermission {
   if (status.granted) {
     return 'granted';
   }
@@ -29,7 +36,11 @@ async function scheduleReminder({ eventId, title, body, timestamp }: Reminder): 
   await Notifications.scheduleNotificationAsync({
     identifier: eventId,
     content: { title, body },
-    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: timestamp, channelId: CHANNEL_ID },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: timestamp,
+      channelId: CHANNEL_ID,
+    },
   });
 }
 

@@ -16,7 +16,7 @@ from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.events.cards import build_artist_card, select_artist_cards
 from houselights.events.errors import ArtistNotFoundError
 from houselights.events.models import Artist
-from houselights.events.queries import build_artist_visibility_filter
+from houselights.favorites.queries import build_artist_access_filter
 from houselights.leaderboards import queries
 from houselights.leaderboards.models import ArtistRanking
 from houselights.leaderboards.schemas import (
@@ -173,7 +173,7 @@ async def get_fan_leaderboard(
     public_url: str,
 ) -> FanLeaderboard:
     result = await db_session.execute(
-        select_artist_cards().where(Artist.id == artist_id, build_artist_visibility_filter(viewer))
+        select_artist_cards().where(Artist.id == artist_id, build_artist_access_filter(viewer))
     )
     artist_row = result.one_or_none()
     if artist_row is None:

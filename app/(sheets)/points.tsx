@@ -1,0 +1,1 @@
+export { PointsRulesScreen as default } from '@/screens/PointsRulesScreen';
