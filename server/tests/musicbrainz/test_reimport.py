@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from houselights.events.models import Artist, Event, EventStatus, Venue
+from tests.factories.media_items import build_unique_photo, post_media
 from tests.factories.musicbrainz import build_concert, build_performer, build_place, build_row
 
 
@@ -88,3 +89,12 @@ def test_artist_with_namesakes_is_not_linked_by_name(
     )
 
     assert list_stored_event_cards()[0].artists[0].id != artist.id
+
+
+def test_import_matches_an_unmatched_photo(import_musicbrainz_rows, member):
+    photo = build_unique_photo(datetime(2015, 6, 13, 19, tzinfo=UTC), (48.1947, 11.6083))
+    post_media(member.client, photo)
+
+    import_musicbrainz_rows(build_concert())
+
+    assert member.client.get("/me").json()["checkinCount"] == 1

@@ -56,13 +56,9 @@ export function PositionPicker({
         onPress={onChange}
       />
       <View style={styles.controls}>
+        <IconButton icon="add" label={t('discover.map.zoomIn')} onPress={() => changeZoom(1)} />
         <IconButton
-          icon="chevronUp"
-          label={t('discover.map.zoomIn')}
-          onPress={() => changeZoom(1)}
-        />
-        <IconButton
-          icon="chevronDown"
+          icon="subtract"
           label={t('discover.map.zoomOut')}
           onPress={() => changeZoom(-1)}
         />

@@ -16,6 +16,7 @@ export const discover = {
   clearVenues: 'Show all venues instead of {{name}}',
   origin: {
     nearMe: 'Near me',
+    noOrigin: 'Set location',
     chooseCity: 'Choose a city',
     change: 'Change location, {{name}}',
     useMyLocation: 'Use my location',

@@ -24,6 +24,7 @@ export const search = {
     dateFromValue: 'From {{date}}',
     dateToValue: 'Until {{date}}',
     clear: 'Clear filters',
+    remove: 'Remove filter: {{label}}',
     emptyTitle: 'No events match these filters',
   },
   picker: {

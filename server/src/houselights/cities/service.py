@@ -5,7 +5,7 @@ from itertools import takewhile
 from operator import attrgetter
 
 from houselights.cities.countries import find_country_code, find_region_name, get_country_name
-from houselights.cities.table import City, CityName, iterate_names, list_cities_by_latitude
+from houselights.cities.table import City, CityName, iterate_names, list_cities_in_box
 from houselights.core.geo import Position, calculate_bounding_box, calculate_distance_m
 from houselights.core.text import normalize_name
 from houselights.core.time_zones import find_time_zone
@@ -116,7 +116,7 @@ def _measure_nearby_cities(position: Position) -> dict[City, float]:
         box = calculate_bounding_box(position, radius_m)
         distances = {
             city: distance_m
-            for city in list_cities_by_latitude(box.min_lat, box.max_lat)
+            for city in list_cities_in_box(box)
             if (distance_m := calculate_distance_m(position, city.position)) <= radius_m
         }
         if distances:

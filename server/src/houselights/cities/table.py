@@ -10,7 +10,7 @@ from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
-from houselights.core.geo import Position
+from houselights.core.geo import BoundingBox, Position
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 CITIES_PATH = DATA_DIRECTORY / "cities.tsv.gz"
@@ -38,13 +38,16 @@ class CityName(NamedTuple):
     is_primary: bool
 
 
-def list_cities_by_latitude(min_lat: float, max_lat: float) -> list[City]:
+def list_cities_in_box(box: BoundingBox) -> list[City]:
     lines = _load_lines(CITIES_PATH)
     first_index, last_index = (
         bisect_left(lines, lat, key=lambda line: _parse_city(line).lat)
-        for lat in (min_lat, max_lat)
+        for lat in (box.min_lat, box.max_lat)
     )
-    return [_parse_city(line) for line in lines[first_index:last_index]]
+    cities = map(_parse_city, lines[first_index:last_index])
+    if box.min_lng <= box.max_lng:
+        return [city for city in cities if box.min_lng <= city.lng <= box.max_lng]
+    return [city for city in cities if not box.max_lng < city.lng < box.min_lng]
 
 
 def iterate_names(first_search_name: str) -> Iterator[CityName]:
@@ -56,6 +59,7 @@ def iterate_names(first_search_name: str) -> Iterator[CityName]:
         yield CityName(search_name, _parse_city(city_lines[int(city_index)]), is_primary == "1")
 
 
+@cache
 def _parse_city(line: str) -> City:
     city_id, name, region, country, lat, lng, population, zone = line.split("\t")
     return City(

@@ -1,6 +1,7 @@
 from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass, field
+from datetime import datetime
 from functools import partial
 from itertools import islice
 from pathlib import Path
@@ -9,14 +10,20 @@ from typing import Annotated
 import rich.progress
 import typer
 from rich.console import Console
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.commands.runner import exit_with_error, run_with_database
+from houselights.core.bulk import build_any_filter
 from houselights.core.clock import SystemClock
 from houselights.core.database import Database
-from houselights.events.musicbrainz import service as musicbrainz_service
+from houselights.discovery import alerts
+from houselights.events.models import Event
 from houselights.events.musicbrainz.dump import DumpError, read_dump_lines
 from houselights.events.musicbrainz.parser import ParsedEvent, parse_dump
 from houselights.events.musicbrainz.records import SkippedRow, SkipReason
+from houselights.events.musicbrainz.service import BatchResult, import_batch
+from houselights.media.covers import refresh_artist_covers
+from houselights.media.match_service import rematch_unmatched_items
 from houselights.scoring import service as scoring_service
 
 BATCH_SIZE = 1_000
@@ -32,16 +39,29 @@ class ImportTotals:
     skip_counts: Counter[SkipReason] = field(default_factory=Counter)
 
 
+async def update_other_domains(
+    db_session: AsyncSession, result: BatchResult, now: datetime
+) -> None:
+    for event_id in result.updated_ids:
+        await scoring_service.recompute_event(db_session, event_id)
+    await rematch_unmatched_items(db_session, result.created_ids + result.updated_ids, now)
+    await refresh_artist_covers(db_session, result.headliner_ids)
+    is_created = build_any_filter(Event.id, result.created_ids)
+    await alerts.notify_nearby_followers(db_session, is_created, now)
+    for event_id in result.rescheduled_ids:
+        await alerts.notify_savers_of_change(db_session, event_id, now)
+
+
 async def import_lines(lines: Iterable[bytes], database: Database) -> ImportTotals:
     """Commit each batch, so that a repeated command resumes an interrupted one."""
     totals = ImportTotals()
     items = parse_dump(lines)
     while batch := list(islice(items, BATCH_SIZE)):
         events = [item for item in batch if isinstance(item, ParsedEvent)]
+        now = SystemClock().now()
         async with database.transaction() as db_session:
-            result = await musicbrainz_service.import_batch(db_session, events, SystemClock().now())
-            for event_id in result.updated_ids:
-                await scoring_service.recompute_event(db_session, event_id)
+            result = await import_batch(db_session, events, now)
+            await update_other_domains(db_session, result, now)
 
         totals.created_count += len(result.created_ids)
         totals.updated_count += len(result.updated_ids)

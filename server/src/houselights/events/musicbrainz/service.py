@@ -23,6 +23,10 @@ from houselights.events.service import EventDraft
 class BatchResult:
     created_ids: list[UUID] = field(default_factory=list)
     updated_ids: list[UUID] = field(default_factory=list)
+    # The updated events whose times, venue or status changed.
+    rescheduled_ids: list[UUID] = field(default_factory=list)
+    # The previous and the new headliners of the updated events.
+    headliner_ids: set[UUID] = field(default_factory=set)
     unchanged_count: int = 0
     skipped_rows: list[SkippedRow] = field(default_factory=list)
 
@@ -45,11 +49,27 @@ async def import_batch(
             new_events.append(parsed)
         elif is_unchanged(event, lineups[event.id], draft, parsed):
             result.unchanged_count += 1
-        elif not event.is_moderator_edited and await update_event(db_session, event, draft, parsed):
+        elif await lock_editable_event(db_session, event):
             result.updated_ids.append(event.id)
+            result.headliner_ids.update(lineups[event.id][:1], draft.artist_ids[:1])
+            if is_rescheduled(event, draft, parsed):
+                result.rescheduled_ids.append(event.id)
+            await update_event(db_session, event, draft, parsed)
         else:
             result.skipped_rows.append(parsed.record.skip(SkipReason.MODERATOR_EDITED))
 
+    await create_events(db_session, new_events, drafts, now, result)
+    return result
+
+
+async def create_events(
+    db_session: AsyncSession,
+    new_events: Sequence[ParsedEvent],
+    drafts: dict[UUID, EventDraft],
+    now: datetime,
+    result: BatchResult,
+) -> None:
+    """Insert the events that no other source has listed, and record the outcome in `result`."""
     new_drafts = [drafts[parsed.record.id] for parsed in new_events]
     unlisted_drafts = await import_service.exclude_listed_events(db_session, new_drafts)
     unlisted_ids = {draft.musicbrainz_id for draft in unlisted_drafts}
@@ -63,7 +83,6 @@ async def import_batch(
         result.created_ids += await events_service.create_events(
             db_session, status_drafts, status=status, now=now
         )
-    return result
 
 
 async def find_stored_events(
@@ -122,15 +141,22 @@ def is_unchanged(event: Event, lineup: list[UUID], draft: EventDraft, parsed: Pa
     return is_same_draft and event.status is parsed.status
 
 
+def is_rescheduled(event: Event, draft: EventDraft, parsed: ParsedEvent) -> bool:
+    stored_values = (event.starts_at, event.ends_at, event.venue_id, event.status)
+    schedule = draft.schedule
+    return stored_values != (schedule.starts_at, schedule.ends_at, draft.venue_id, parsed.status)
+
+
+async def lock_editable_event(db_session: AsyncSession, event: Event) -> bool:
+    """Return whether no moderator has edited the event. Locking reloads it, so this cannot race."""
+    await events_service.lock_events(db_session, [event.id])
+    return not event.is_moderator_edited and event.status in PUBLIC_STATUSES
+
+
 async def update_event(
     db_session: AsyncSession, event: Event, draft: EventDraft, parsed: ParsedEvent
-) -> bool:
-    """Return False, with no change, if a moderator has edited the event since it was read."""
-    await events_service.lock_events(db_session, [event.id])
-    if event.is_moderator_edited or event.status not in PUBLIC_STATUSES:
-        return False
+) -> None:
     event.musicbrainz_id = draft.musicbrainz_id
     await events_service.update_event(db_session, event, draft)
     if event.status is not parsed.status:
         await events_service.set_event_status(db_session, event, parsed.status)
-    return True
