@@ -1,3 +1,5 @@
 import type { PlaybackServices } from '@/services/groups/playback';
 
-export const playbackFakes: PlaybackServices = {};
+import { FakeVideoPlayer } from '../fakeVideoPlayer';
+
+export const playbackFakes: PlaybackServices = { VideoPlayer: FakeVideoPlayer };

@@ -1,3 +1,5 @@
 import type { PlaybackServices } from '@/services/groups/playback';
 
-export const playbackAdapters: PlaybackServices = {};
+import { DeviceVideoPlayer } from '../videoPlayer';
+
+export const playbackAdapters: PlaybackServices = { VideoPlayer: DeviceVideoPlayer };

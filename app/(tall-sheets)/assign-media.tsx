@@ -1,0 +1,1 @@
+export { AssignMediaScreen as default } from '@/screens/AssignMediaScreen';

@@ -1,0 +1,1 @@
+export { ShareMediaScreen as default } from '@/screens/ShareMediaScreen';

@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import {
+  useGalleryMedia,
+  usePublicMedia,
+  type GallerySource,
+  type MediaSource,
+  type PublicSource,
+} from '@/features/media/mediaLists';
+import { MediaViewer, type MediaViewerProps } from '@/features/media/viewer/MediaViewer';
+
+interface ViewerParameters {
+  mediaId?: string;
+  originX?: string;
+  originY?: string;
+}
+
+function GalleryViewer({
+  source,
+  ...props
+}: MediaViewerProps & { source: GallerySource }): ReactNode {
+  return <MediaViewer query={useGalleryMedia(source)} {...props} />;
+}
+
+function PublicViewer({
+  source,
+  ...props
+}: MediaViewerProps & { source: PublicSource }): ReactNode {
+  return <MediaViewer query={usePublicMedia(source)} {...props} />;
+}
+
+export function ViewerScreen(): ReactNode {
+  const { mediaId, originX, originY, ...source } =
+    useLocalSearchParams() as unknown as MediaSource & ViewerParameters;
+  const props: MediaViewerProps = {
+    initialId: mediaId,
+    origin: originX && originY ? { x: Number(originX), y: Number(originY) } : null,
+    isConcurrentList: source.list === 'concurrent',
+  };
+
+  return 'id' in source ? (
+    <PublicViewer source={source} {...props} />
+  ) : (
+    <GalleryViewer source={source} {...props} />
+  );
+}
