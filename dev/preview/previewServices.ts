@@ -10,6 +10,7 @@ import { previewDocumentPicker } from './previewDocumentPicker';
 import { previewLibraryServices } from './previewLibraryServices';
 import { PreviewStack } from './PreviewStack';
 import { PreviewTabs } from './PreviewTabs';
+import { PreviewVideoPlayer } from './PreviewVideoPlayer';
 import { previewWebSocket } from './previewWebSocket';
 
 const browserStorage: KeyValueStorage = {
@@ -23,6 +24,7 @@ export const previewServices: Services = {
   ...previewLibraryServices,
   http: { baseUrl: API_BASE_URL, adapter: applyFakeNetwork(getAdapter('xhr')) },
   documentPicker: previewDocumentPicker,
+  VideoPlayer: PreviewVideoPlayer,
   keyValueStorage: browserStorage,
   webSocket: previewWebSocket,
   secureStorage: browserStorage,

@@ -25,7 +25,7 @@ function MemberProfile(): ReactNode {
   const router = useRouter();
   const queryClient = useQueryClient();
   const userQuery = useCurrentUser();
-  const { data: catalogue } = useCatalogueSummary();
+  const catalogue = useCatalogueSummary();
   const { data: galleryCounts } = useScreenQuery(getGalleryCountsOptions());
 
   return (

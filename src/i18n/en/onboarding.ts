@@ -16,7 +16,7 @@ export const onboarding = {
   history: {
     title: 'Get your shows back',
     message:
-      'Start your Catalogue with everything you’ve already seen. You can do this later, too.',
+      'Start your Catalogue with everything you’ve already seen.',
     finish: 'Maybe later',
   },
 } as const;
