@@ -59,11 +59,12 @@ test('Uploads and matched shows', async ({ phone }) => {
   await phone.captureScreen('uploads-over-limit');
 
   await phone.open('/import');
+  await phone.pressButton(/^Matched shows/);
+  await phone.captureScreen('matched-shows');
   await phone.pressButton(/^Options for/);
-  await phone.captureScreen('import-match-menu');
+  await phone.captureScreen('matched-shows-menu');
   await phone.pressButton(/^Never match this venue/);
   await expect(phone.getText('This venue won’t be matched again.')).toBeVisible();
-  await phone.captureScreen('import-matched-shows');
   await phone.open('/excluded-venues');
   await expect(phone.getButton(/^Remove/)).toBeVisible();
   await phone.captureScreen('excluded-venues');

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   includeVenueMutation,
@@ -9,7 +8,6 @@ import {
   type VenueSummary,
 } from '@/api/generated';
 import { getPageItems, usePagedQuery } from '@/api/queries';
-import { AppText } from '@/components/AppText';
 import { Artwork } from '@/components/Artwork';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
@@ -17,7 +15,7 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { MemberOnly } from '@/features/auth/MemberOnly';
-import { spacing } from '@/theme';
+import { ListIntro } from '@/features/library/components/ListIntro';
 import { joinDetails } from '@/utils/text';
 
 function ExcludedVenueRow({ venue }: { venue: VenueSummary }): ReactNode {
@@ -54,13 +52,7 @@ function ExcludedVenueList(): ReactNode {
       items={venues}
       getKey={(venue) => venue.id}
       renderItem={(venue) => <ExcludedVenueRow venue={venue} />}
-      header={
-        venues.length > 0 && (
-          <AppText variant="detail" color="secondaryText" style={styles.message}>
-            {t('library.excludedVenues.message')}
-          </AppText>
-        )
-      }
+      header={venues.length > 0 && <ListIntro text={t('library.excludedVenues.message')} />}
       emptyView={
         <EmptyView
           icon="pin"
@@ -84,7 +76,3 @@ export function ExcludedVenuesScreen(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

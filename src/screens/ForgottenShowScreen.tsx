@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ForgottenShowForm } from '@/features/library/components/ForgottenShowForm';
 import { MissingSuggestion } from '@/features/library/components/SuggestionReview';
 import { findShowsOnDate } from '@/features/library/forgottenShows';
-import { findCluster } from '@/features/library/scan/scanSession';
+import { findCluster } from '@/features/library/scan/suggestions';
 
 export function ForgottenShowScreen(): ReactNode {
   const { t } = useTranslation();

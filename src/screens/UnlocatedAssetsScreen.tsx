@@ -15,7 +15,7 @@ import {
   acceptSuggestion,
   dismissSuggestion,
   findUnlocatedGroup,
-} from '@/features/library/scan/scanSession';
+} from '@/features/library/scan/suggestions';
 import type { UnlocatedAssetGroup } from '@/features/library/scan/unlocatedAssets';
 import { useAssetSelection } from '@/features/library/useAssetSelection';
 import { useImportAction } from '@/features/library/useImportAction';

@@ -10,7 +10,7 @@ import { useImportPreferences } from '@/stores/importPreferencesStore';
 import { archiveNewAssets } from './autoArchive';
 import type { ImportContext } from './importContext';
 import { canReadLibrary, useLibraryPermission } from './libraryPermission';
-import { restoreScan, unloadScan } from './scan/scanSession';
+import { rescanAfterGrant, restoreScan, unloadScan } from './scan/scanSession';
 import { createUploadReporter } from './uploads/uploadReporter';
 import { UploadWorker } from './uploads/uploadWorker';
 import { getImportErrorMessage } from './useImportAction';
@@ -50,17 +50,13 @@ function startAutoArchive(context: ImportContext): () => void {
   };
 }
 
-function useAutoArchive(context: ImportContext | null): void {
-  const { permission } = useLibraryPermission();
-  const isEnabled = useImportPreferences().autoArchive !== null;
-  // On iOS, observing the library without permission would show the system's prompt.
-  const canRun = isEnabled && canReadLibrary(permission);
-  useEffect(() => (context && canRun ? startAutoArchive(context) : undefined), [context, canRun]);
-}
-
 /** Runs the signed-in account's upload queue, unfinished scan and auto-archive. Mount it once. */
 export function LibraryTasks(): null {
   const context = useImportContext();
+  const { permission } = useLibraryPermission();
+  const { autoArchive } = useImportPreferences();
+  // On iOS, observing the library without permission would show the system's prompt.
+  const canAutoArchive = autoArchive !== null && canReadLibrary(permission);
 
   useEffect(() => {
     if (!context) {
@@ -74,7 +70,17 @@ export function LibraryTasks(): null {
       unloadScan();
     };
   }, [context]);
-  useAutoArchive(context);
+
+  useEffect(() => {
+    if (context && permission) {
+      rescanAfterGrant(context, permission);
+    }
+  }, [context, permission]);
+
+  useEffect(
+    () => (context && canAutoArchive ? startAutoArchive(context) : undefined),
+    [context, canAutoArchive],
+  );
 
   return null;
 }

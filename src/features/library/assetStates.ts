@@ -1,7 +1,7 @@
 import type { LibraryAsset } from '@/services/mediaLibrary';
 import type { RecordCollection } from '@/services/recordStore';
 
-import type { ImportContext } from './importContext';
+import type { ScanContext } from './importContext';
 
 /**
  * What one account has done with a library asset:
@@ -17,22 +17,20 @@ export interface AssetState {
 
 export type AssetStateMap = ReadonlyMap<string, AssetState>;
 
-type StateContext = Pick<ImportContext, 'services' | 'userId'>;
-
 export function getAssetStateCollection({
   services,
   userId,
-}: StateContext): RecordCollection<AssetState> {
+}: ScanContext): RecordCollection<AssetState> {
   return services.recordStore.getCollection(`asset-states:${userId}`);
 }
 
-export async function loadAssetStates(context: StateContext): Promise<AssetStateMap> {
+export async function loadAssetStates(context: ScanContext): Promise<AssetStateMap> {
   const states = await getAssetStateCollection(context).list();
   return new Map(states.map((state) => [state.id, state]));
 }
 
 export function saveAssetStates(
-  context: StateContext,
+  context: ScanContext,
   assets: Pick<LibraryAsset, 'id' | 'modifiedAt'>[],
   status: AssetState['status'],
 ): Promise<void> {

@@ -32,7 +32,7 @@ export const library = {
     limited: 'Houselights can see just the photos you selected. Allow all to find every show.',
     selectMore: 'Select more',
     positionsTitle: 'Photo locations are hidden',
-    positions: 'Shows are matched by where a photo was taken. Allow that, then scan again.',
+    positions: 'Shows are matched by where a photo was taken. Allow that to find yours.',
     noPositionsTitle: 'None of your photos has a location',
     noPositions:
       'Turn on location for your camera to match future shows. You can still choose photos and pick their show yourself.',
@@ -66,6 +66,7 @@ export const library = {
     title_other: '{{count, number}} shows are back',
     message: 'Each one joins your Catalogue as its photos upload.',
     emptyTitle: 'No new shows found',
+    emptyMessage_zero: 'There were no photos or videos to check.',
     emptyMessage_one: 'We checked {{count, number}} item. It isn’t from a show we know.',
     emptyMessage_other:
       'We checked {{count, number}} photos and videos. The archive keeps growing, so try again another time.',
@@ -74,6 +75,10 @@ export const library = {
   },
   matches: {
     title: 'Matched shows',
+    linkDescription: 'Weren’t at one? Undo it here.',
+    message: 'Your photos were matched to these shows by their time and place.',
+    emptyTitle: 'No matched shows',
+    empty: 'Shows that this phone’s photos are matched to appear here.',
     options: 'Options for {{title}}',
     undo: 'Undo match',
     undoDescription: 'Its photos become Unmatched, and their check-in is removed.',

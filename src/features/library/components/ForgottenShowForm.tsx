@@ -13,7 +13,7 @@ import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { formatAssetCount } from '@/features/library/assetText';
 import { createShowForCluster } from '@/features/library/forgottenShows';
 import type { AssetCluster } from '@/features/library/scan/assetClusters';
-import { acceptSuggestion, dismissSuggestion } from '@/features/library/scan/scanSession';
+import { acceptSuggestion, dismissSuggestion } from '@/features/library/scan/suggestions';
 import { useAssetSelection } from '@/features/library/useAssetSelection';
 import { useImportAction } from '@/features/library/useImportAction';
 import { i18n } from '@/i18n';

@@ -11,12 +11,13 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { ScreenList } from '@/components/ScreenList';
 import { findShowsOnDate } from '@/features/library/forgottenShows';
 import { useLibraryPermission } from '@/features/library/libraryPermission';
-import { runScan, useScanStore } from '@/features/library/scan/scanSession';
+import { repeatScan, useScanStore } from '@/features/library/scan/scanSession';
 import { useChoosePhotos } from '@/features/library/useChoosePhotos';
 import { useImportAction } from '@/features/library/useImportAction';
 import { spacing } from '@/theme';
 
 import { ImportHero } from './ImportHero';
+import { MatchedEventsLink } from './MatchedEventsLink';
 import { PermissionNotice } from './PermissionNotice';
 import { ClusterCard, UnlocatedGroupCard } from './SuggestionCards';
 import { UploadStatusCards } from './UploadStatusCards';
@@ -32,7 +33,7 @@ function ScanSummary(): ReactNode {
   const { permission } = useLibraryPermission();
   const { acceptedMatches, totalCount, hasPositions } = useScanStore();
   const choosePhotos = useChoosePhotos();
-  const rescan = useImportAction(async (context) => void runScan(context));
+  const rescan = useImportAction(repeatScan);
 
   return (
     <View style={styles.header}>
@@ -75,6 +76,7 @@ function ScanSummary(): ReactNode {
         </ImportHero>
       )}
       <UploadStatusCards />
+      {acceptedMatches.length > 0 && <MatchedEventsLink />}
     </View>
   );
 }

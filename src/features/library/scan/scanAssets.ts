@@ -1,4 +1,4 @@
-import type { ImportContext } from '@/features/library/importContext';
+import type { ScanServices } from '@/features/library/importContext';
 import { splitIntoChunks } from '@/utils/collections';
 
 import { GeofenceMatcher, type EventMatch } from './geofenceMatcher';
@@ -29,7 +29,7 @@ export interface AssetScan {
 
 export type ScanIndexMap = ReadonlyMap<string, ScanIndexEntry>;
 
-export async function loadScanIndex(services: ImportContext['services']): Promise<ScanIndexMap> {
+export async function loadScanIndex(services: ScanServices): Promise<ScanIndexMap> {
   const entries = await getScanIndex(services.recordStore).list();
   return new Map(entries.map((entry) => [entry.id, entry]));
 }
@@ -61,7 +61,7 @@ function applyScanIndex(
 }
 
 async function readAndIndexAssets(
-  services: ImportContext['services'],
+  services: ScanServices,
   assets: DatedAsset[],
 ): Promise<ScannedAsset[]> {
   const entries = await readIndexEntries(services.mediaLibrary, assets);
@@ -78,7 +78,7 @@ async function readAndIndexAssets(
  * once, so a scan that was aborted or killed continues where it stopped.
  */
 export async function scanAssets(
-  services: ImportContext['services'],
+  services: ScanServices,
   assets: DatedAsset[],
   scanIndex: ScanIndexMap,
   { signal, canReadPositions, onProgress, onMatches }: ScanOptions,

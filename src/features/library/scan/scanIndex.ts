@@ -1,4 +1,5 @@
-import type { LibraryAsset, MediaLibraryService } from '@/services/mediaLibrary';
+import type { ScanServices } from '@/features/library/importContext';
+import type { LibraryAsset } from '@/services/mediaLibrary';
 import type { RecordCollection, RecordStore } from '@/services/recordStore';
 import type { Position } from '@/utils/geo';
 
@@ -28,7 +29,9 @@ export function getScanIndex(recordStore: RecordStore): RecordCollection<ScanInd
 }
 
 /** Lists every asset that has a capture time, newest first. */
-export async function listDatedAssets(mediaLibrary: MediaLibraryService): Promise<DatedAsset[]> {
+export async function listDatedAssets(
+  mediaLibrary: ScanServices['mediaLibrary'],
+): Promise<DatedAsset[]> {
   // A photo taken between two pages shifts the offsets and repeats an asset.
   const assetsById = new Map<string, DatedAsset>();
   for (let offset = 0; ; offset += LIST_PAGE_SIZE) {
@@ -48,8 +51,8 @@ export function hasCaptureTime(asset: LibraryAsset): asset is DatedAsset {
 }
 
 /** Returns null for NaN, for values out of range and for (0, 0), which means "no fix". */
-export async function readPosition(
-  mediaLibrary: MediaLibraryService,
+async function readPosition(
+  mediaLibrary: ScanServices['mediaLibrary'],
   asset: LibraryAsset,
 ): Promise<Position | null> {
   const position = await mediaLibrary.getPosition(asset);
@@ -61,7 +64,7 @@ export async function readPosition(
 
 /** Leaves out an asset that cannot be read, such as a deleted one, so the next scan retries it. */
 export async function readIndexEntries(
-  mediaLibrary: MediaLibraryService,
+  mediaLibrary: ScanServices['mediaLibrary'],
   assets: LibraryAsset[],
 ): Promise<ScanIndexEntry[]> {
   const results = await Promise.allSettled(

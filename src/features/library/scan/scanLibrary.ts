@@ -1,5 +1,5 @@
 import { isImported, loadAssetStates, type AssetStateMap } from '@/features/library/assetStates';
-import type { ImportContext } from '@/features/library/importContext';
+import type { ScanContext } from '@/features/library/importContext';
 
 import { findAssetClusters, type AssetCluster } from './assetClusters';
 import type { EventMatch } from './geofenceMatcher';
@@ -40,7 +40,7 @@ function listRemovedAssetIds(scanIndex: ScanIndexMap, assets: DatedAsset[]): str
 
 /** Scans the whole library for shows and suggestions. It uploads nothing. */
 export async function scanLibrary(
-  context: Pick<ImportContext, 'services' | 'userId'>,
+  context: ScanContext,
   options: ScanOptions,
 ): Promise<LibraryScan> {
   const { services } = context;

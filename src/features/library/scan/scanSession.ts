@@ -3,21 +3,22 @@ import { create } from 'zustand';
 import { saveAssetStates } from '@/features/library/assetStates';
 import type { ImportContext } from '@/features/library/importContext';
 import { canReadLibrary } from '@/features/library/libraryPermission';
-import { enqueueAssets, enqueueMatches } from '@/features/library/uploads/uploadQueue';
+import { enqueueMatches } from '@/features/library/uploads/uploadQueue';
 import { getImportErrorMessage } from '@/features/library/useImportAction';
+import type { LibraryPermission } from '@/services/mediaLibrary';
 import { getImportPreferences, updateImportPreferences } from '@/stores/importPreferencesStore';
 
-import type { AssetCluster } from './assetClusters';
 import type { EventMatch } from './geofenceMatcher';
-import type { ScannedAsset } from './scanIndex';
+import { getScanIndex } from './scanIndex';
 import { scanLibrary, type LibraryScan } from './scanLibrary';
-import type { UnlocatedAssetGroup } from './unlocatedAssets';
 
 export interface ScanState extends LibraryScan {
   status: 'idle' | 'scanning' | 'paused' | 'failed' | 'review' | 'finished';
   checkedCount: number;
   totalCount: number;
   errorMessage: string | null;
+  /** The permission that the scan ran with. */
+  permission: LibraryPermission | null;
   deselectedEventIds: string[];
   acceptedMatches: EventMatch[];
 }
@@ -28,6 +29,7 @@ export const useScanStore = create<ScanState>(() => ({
   checkedCount: 0,
   totalCount: 0,
   errorMessage: null,
+  permission: null,
   matches: [],
   deselectedEventIds: [],
   acceptedMatches: [],
@@ -78,6 +80,7 @@ export async function runScan(context: ImportContext): Promise<void> {
       discardScan(context);
       return;
     }
+    updateScan({ permission });
     const scan = await scanLibrary(context, {
       signal,
       canReadPositions: permission.canReadPositions,
@@ -92,6 +95,27 @@ export async function runScan(context: ImportContext): Promise<void> {
     if (!signal.aborted) {
       updateScan({ status: 'failed', errorMessage: getImportErrorMessage(error) });
     }
+  }
+}
+
+/** Scans again. An index without any position may be the system's doing, so it is not trusted. */
+export async function repeatScan(context: ImportContext): Promise<void> {
+  if (!useScanStore.getState().hasPositions) {
+    await getScanIndex(context.services.recordStore).clear();
+  }
+  void runScan(context);
+}
+
+/** Scans again if `permission` shows more than the one that the current scan ran with. */
+export function rescanAfterGrant(context: ImportContext, permission: LibraryPermission): void {
+  const { status, permission: scanPermission } = useScanStore.getState();
+  if (!scanPermission || status === 'paused') {
+    return;
+  }
+  const hasMorePositions = permission.canReadPositions && !scanPermission.canReadPositions;
+  const hasMoreAssets = permission.access === 'full' && scanPermission.access === 'limited';
+  if (hasMorePositions || hasMoreAssets) {
+    void runScan(context);
   }
 }
 
@@ -143,46 +167,4 @@ export async function confirmMatches(context: ImportContext): Promise<void> {
       ({ event, isAttended }) => isAttended || acceptedEventIds.has(event.eventId),
     ),
   });
-}
-
-export function findUnlocatedGroup(eventId: string): UnlocatedAssetGroup | undefined {
-  return useScanStore.getState().unlocatedGroups.find(({ event }) => event.eventId === eventId);
-}
-
-export function findCluster(clusterId: string): AssetCluster | undefined {
-  return useScanStore.getState().clusters.find(({ id }) => id === clusterId);
-}
-
-/** Takes a suggestion off the list for good. `assets` is its whole `assets` array. */
-export async function dismissSuggestion(
-  context: ImportContext,
-  assets: ScannedAsset[],
-): Promise<void> {
-  await saveAssetStates(context, assets, 'skipped');
-  removeSuggestion(assets);
-}
-
-/** Assigns the selected assets of a suggestion to `event` by hand and skips the rest. */
-export async function acceptSuggestion(
-  context: ImportContext,
-  assets: ScannedAsset[],
-  selectedIds: ReadonlySet<string>,
-  event: { id: string; title: string },
-): Promise<void> {
-  await enqueueAssets(context, 'scan', [
-    { event: { ...event, isManual: true }, assets: assets.filter(({ id }) => selectedIds.has(id)) },
-  ]);
-  await saveAssetStates(
-    context,
-    assets.filter(({ id }) => !selectedIds.has(id)),
-    'skipped',
-  );
-  removeSuggestion(assets);
-}
-
-function removeSuggestion(assets: ScannedAsset[]): void {
-  useScanStore.setState(({ unlocatedGroups, clusters }) => ({
-    unlocatedGroups: unlocatedGroups.filter((group) => group.assets !== assets),
-    clusters: clusters.filter((cluster) => cluster.assets !== assets),
-  }));
 }

@@ -58,8 +58,11 @@ export function createUploadReporter({ queryClient, userId }: ImportContext): Up
   }
 
   return {
-    onOutcome(outcome) {
-      outcomes.push(outcome);
+    onOutcome(upload, outcome) {
+      // A scan's duplicates are routine, and nobody is waiting to hear about them.
+      if (outcome.type === 'stored' || upload.source === 'pick') {
+        outcomes.push(outcome);
+      }
       useUploadQueueStore.setState(({ completedCount }) => ({
         completedCount: completedCount + 1,
       }));

@@ -14,7 +14,7 @@ import { loadUploadQueue, removeUploads, saveUploads, unloadUploadQueue } from '
 export const MAX_CONCURRENT_UPLOAD_COUNT = 2;
 
 export interface UploadListener {
-  onOutcome(outcome: UploadOutcome): void;
+  onOutcome(upload: Upload, outcome: UploadOutcome): void;
   onFailure(upload: Upload): void;
   /** Called when nothing is in flight any more. */
   onIdle(): void;
@@ -157,7 +157,7 @@ export class UploadWorker {
     if (outcome.type === 'overLimit') {
       await this.recordFailure({ ...upload, status: 'overLimit', message: outcome.message });
     } else {
-      this.listener.onOutcome(outcome);
+      this.listener.onOutcome(upload, outcome);
       await removeUploads(this.context, [upload]);
     }
   }

@@ -1,0 +1,1 @@
+export { MatchedEventsScreen as default } from '@/screens/MatchedEventsScreen';
