@@ -1,5 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,14 +11,13 @@ import { canReadLibrary, useLibraryPermission } from '@/features/library/library
 import { buildManualEvent, enqueuePickedAssets } from '@/features/library/uploads/uploadQueue';
 import { useAssetSelection } from '@/features/library/useAssetSelection';
 import { useImportAction } from '@/features/library/useImportAction';
-import { useServices } from '@/services';
+import { useLibraryAssets } from '@/features/library/useLibraryAssets';
 import { spacing } from '@/theme';
 
 import { AssetGridRow, getGridRowKey, splitIntoGridRows } from './AssetGridRow';
 import { FLOATING_ACTION_INSET, FloatingAction } from './FloatingAction';
 import { PermissionNotice } from './PermissionNotice';
 
-const PAGE_SIZE = 150;
 const PLACEHOLDER_COUNT = 12;
 
 function GridPlaceholder(): ReactNode {
@@ -35,27 +33,12 @@ function GridPlaceholder(): ReactNode {
 /** A grid of the phone's library. The selection uploads, to the event `eventId` if given. */
 export function AssetPicker({ eventId }: { eventId: string | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { mediaLibrary } = useServices();
   const closeScreen = useCloseScreen();
   const { permission } = useLibraryPermission();
   const { selectedIds, toggleAsset } = useAssetSelection();
   const canRead = canReadLibrary(permission);
 
-  const assetsQuery = useInfiniteQuery({
-    queryKey: ['library-assets'],
-    queryFn: ({ pageParam }) => mediaLibrary.listAssets({ offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
-    enabled: canRead,
-    gcTime: 0,
-    meta: { isTransient: true },
-  });
-  const { refetch } = assetsQuery;
-  useEffect(
-    () => (canRead ? mediaLibrary.subscribe(() => void refetch()) : undefined),
-    [canRead, mediaLibrary, refetch],
-  );
+  const assetsQuery = useLibraryAssets(canRead);
   const assets = assetsQuery.data?.pages.flat() ?? [];
   const selectedAssets = assets.filter(({ id }) => selectedIds.has(id));
 
