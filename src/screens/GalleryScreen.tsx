@@ -18,7 +18,11 @@ function GalleryHeaderActions({ mode }: { mode: GalleryMode }): ReactNode {
   return (
     <>
       {mode.hasItems && (
-        <HeaderButton label={t('media.actions.select')} onPress={mode.startSelecting} />
+        <HeaderButton
+          icon="checkCircle"
+          label={t('media.actions.select')}
+          onPress={mode.startSelecting}
+        />
       )}
       <HeaderButton label={t('media.gallery.import')} onPress={() => router.push('/import')} />
     </>

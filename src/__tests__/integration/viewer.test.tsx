@@ -82,10 +82,19 @@ it('tells the owner why an item is hidden', async () => {
   expect(await screen.findByText(/^Hidden from the event page after reports/)).toBeOnTheScreen();
 });
 
+it('lets the owner unshare a hidden item', async () => {
+  await openGalleryViewer([createGalleryItem({ visibility: 'hidden', hideReason: 'reported' })]);
+
+  await pressButton('Unshare');
+
+  const [request] = fakeApi.getRequests('POST /media/batch-update');
+  expect(request?.body).toEqual({ ids: [photo.id], visibility: 'private' });
+});
+
 it('offers Unshare once the item is shared', async () => {
   await openGalleryViewer([photo]);
   fakeApi.respond('POST /media/batch-update', { items: [] });
-  fakeApi.respond('GET /media', createPage([{ ...photo, visibility: 'public' }]));
+  fakeApi.respond('GET /media', createPage([createGalleryItem({ visibility: 'public' })]));
 
   await pressButton('Share');
 

@@ -27,8 +27,9 @@ function buildUnshareAction(items: readonly { id: string }[], actions: MediaActi
 }
 
 function buildSharingActions(items: readonly GalleryItem[], actions: MediaActions): ItemAction[] {
-  const sharedItems = items.filter((item) => item.visibility === 'public');
-  const otherItems = items.filter((item) => item.visibility !== 'public');
+  // A hidden item can be unshared, so that it stays private if a moderator lifts the hide.
+  const sharedItems = items.filter((item) => item.sharedAt !== null);
+  const otherItems = items.filter((item) => item.sharedAt === null);
   const shareAction: ItemAction = {
     label: i18n.t('media.actions.share'),
     icon: 'globe',

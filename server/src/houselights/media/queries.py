@@ -50,6 +50,7 @@ GALLERY_ITEM_SELECT = select(
     MediaItem.assignment,
     MediaItem.visibility,
     MediaItem.hide_reason,
+    MediaItem.shared_at,
     MediaItem.lat,
     MediaItem.lng,
     MediaItem.file_extension,

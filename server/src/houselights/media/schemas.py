@@ -56,6 +56,9 @@ class GalleryItem(MediaPreview):
     assignment: Assignment | None
     visibility: MediaVisibility
     hide_reason: HideReason | None
+    shared_at: datetime | None = Field(
+        description="Stays set while a shared item is hidden, until its owner unshares it."
+    )
     lat: float | None
     lng: float | None
     original_url: str
