@@ -29,7 +29,7 @@ test('Leaderboards as a guest', async ({ phone }) => {
 test('Inbox', async ({ api, phone }) => {
   await phone.signIn(await api.getDemoAccount(/ten years/i));
   await phone.open('/inbox');
-  await expect(phone.getButton(/Fans shared photos|New show near you/).first()).toBeVisible();
+  await expect(phone.getButton(/See what you missed|New show near you/).first()).toBeVisible();
   await phone.captureScreen('inbox');
 
   await phone.pressButton('Notification settings');

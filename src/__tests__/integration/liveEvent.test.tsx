@@ -2,6 +2,7 @@ import { emitServerMessage } from '@dev/services/fakeWebSocket';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 const MEDIA_ROUTE = 'GET /events/event-1/media';
@@ -39,6 +40,16 @@ it('refetches the media twice for a burst of changes', async () => {
 it('refetches what it missed after a reconnect', async () => {
   fakeApi.respond('GET /events/event-1', createEvent({ checkinCount: 40 }));
 
+  await act(async () => emitServerMessage({ type: 'subscribed', eventId }));
+
+  expect(await screen.findByText('40 fans checked in')).toBeOnTheScreen();
+});
+
+it('refetches what it missed while a sheet covered the screen', async () => {
+  await act(async () => router.push('/points'));
+  fakeApi.respond('GET /events/event-1', createEvent({ checkinCount: 40 }));
+
+  await act(async () => router.back());
   await act(async () => emitServerMessage({ type: 'subscribed', eventId }));
 
   expect(await screen.findByText('40 fans checked in')).toBeOnTheScreen();

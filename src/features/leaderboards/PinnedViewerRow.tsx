@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { GroupRow } from '@/components/RowGroup';
 import { useCurrentUser } from '@/features/auth/useCurrentUser';
 import { i18n } from '@/i18n';
 import { useSession } from '@/stores/sessionStore';
-import { createThemedStyles, roundedCorners, spacing } from '@/theme';
+import { applyOpacity, createThemedStyles, roundedCorners, spacing, useThemeColors } from '@/theme';
 
 import { buildFanEntry } from './rankingEntries';
 import { RankingRow } from './RankingRow';
@@ -33,6 +34,7 @@ interface PinnedViewerRowProps {
 export function PinnedViewerRow({ artistId, standing, onLayout }: PinnedViewerRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { background } = useThemeColors();
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const session = useSession();
@@ -72,22 +74,38 @@ export function PinnedViewerRow({ artistId, standing, onLayout }: PinnedViewerRo
     return null;
   }
   return (
-    <View onLayout={onLayout} style={[styles.card, { bottom: insets.bottom + spacing.sm }]}>
-      {renderContent()}
+    <View style={[styles.overlay, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <LinearGradient
+        colors={[applyOpacity(background, 0), background]}
+        locations={[0, 0.3]}
+        style={styles.fade}
+      />
+      <View onLayout={onLayout} style={styles.card}>
+        <View style={styles.content}>{renderContent()}</View>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   card: {
     ...roundedCorners.large,
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    marginHorizontal: spacing.sm,
     overflow: 'hidden',
+    pointerEvents: 'auto',
     borderWidth: 1.5,
     borderColor: colors.primary,
     backgroundColor: colors.card,
-    boxShadow: '0 4px 16px #00000029',
   },
+  // Moves the columns back under those of the list.
+  content: { marginHorizontal: -spacing.xs },
 }));

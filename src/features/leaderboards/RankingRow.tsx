@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  rank: { minWidth: 24 },
+  rank: { minWidth: 24, textAlign: 'center' },
   text: { flex: 1 },
 });

@@ -44,8 +44,7 @@ export function getEntryTitle(entry: RankingEntry): string {
   return entry.isViewer ? i18n.t('leaderboards.you') : entry.name;
 }
 
-/** Keeps the first of each entry: a score that changes between two pages can put it on both. */
+/** Lists each entry once: a score that changes between two pages can put it on both. */
 export function removeDuplicateEntries(entries: RankingEntry[]): RankingEntry[] {
-  const seenIds = new Set<string>();
-  return entries.filter(({ id }) => !seenIds.has(id) && seenIds.add(id));
+  return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
 }

@@ -29,12 +29,12 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
         <AppIcon name={NOTIFICATION_ICONS[kind]} color="primary" />
       </View>
       <View style={styles.text}>
+        <AppText variant="label" color={isRead ? 'secondaryText' : 'primary'}>
+          {time}
+        </AppText>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="detail" color="secondaryText">
           {body}
-        </AppText>
-        <AppText variant="label" color={isRead ? 'secondaryText' : 'primary'}>
-          {time}
         </AppText>
       </View>
       {!isRead && <View style={styles.unreadDot} />}

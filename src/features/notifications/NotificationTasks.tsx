@@ -34,7 +34,8 @@ export function NotificationTasks(): null {
         void queryClient.invalidateQueries();
         showToast(title, {
           label: t('notifications.view'),
-          onPress: () => (eventId === null ? router.push('/inbox') : openEvent(eventId)),
+          onPress: () =>
+            eventId === null ? router.push('/inbox', { withAnchor: true }) : openEvent(eventId),
         });
       }),
     [push, queryClient, t],

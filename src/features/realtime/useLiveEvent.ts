@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import debounce from 'lodash.debounce';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { getEventQueryKey, type EventDetail } from '@/api/generated';
 import { realtimeClient } from '@/api/realtimeClient';
@@ -10,12 +10,13 @@ const MIN_MEDIA_REFETCH_INTERVAL_MS = 3000;
 
 /**
  * Keeps the cached event's counts current while the screen is focused. `onMediaChange` runs when
- * the public media changed, or may have changed while the connection was down.
+ * the public media changed, or may have changed while the screen was covered or the connection down.
  */
 export function useLiveEvent(eventId: string, onMediaChange: () => void): void {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const handleMediaChange = useEffectEvent(onMediaChange);
+  const subscribedEventId = useRef<string | null>(null);
 
   useEffect(() => {
     if (!isFocused) {
@@ -28,7 +29,6 @@ export function useLiveEvent(eventId: string, onMediaChange: () => void): void {
       leading: true,
       maxWait: intervalMs,
     });
-    let hasSubscribedBefore = false;
 
     const unsubscribe = realtimeClient.subscribeToEvent(eventId, (message) => {
       switch (message.type) {
@@ -44,11 +44,11 @@ export function useLiveEvent(eventId: string, onMediaChange: () => void): void {
           reportMediaChange();
           break;
         case 'subscribed':
-          if (hasSubscribedBefore) {
+          if (subscribedEventId.current === eventId) {
             void queryClient.invalidateQueries({ queryKey });
             reportMediaChange();
           }
-          hasSubscribedBefore = true;
+          subscribedEventId.current = eventId;
           break;
       }
     });

@@ -118,8 +118,8 @@ async def notify_followers_of_missed_media(db_session: AsyncSession, now: dateti
     for event in events:
         draft = NotificationDraft(
             NotificationKind.MISSED_EVENT_MEDIA,
-            title=f"Fans shared photos of {event.title}",
-            body=f"See what you missed at {describe_event(event)}",
+            title=f"See what you missed: photos of {event.title}",
+            body=describe_event(event),
             event_id=event.id,
             idempotency_key=f"missed:{event.id}",
         )
