@@ -27,7 +27,7 @@ export function VenueHeading({ venue }: { venue: VenueDetail }): ReactNode {
           {name}
         </AppText>
         <AppText variant="detail" color="secondaryText">
-          {joinDetails([city, region !== city && region, countryName])}
+          {joinDetails([city, !region?.includes(city) && region, countryName])}
         </AppText>
       </View>
       {lat !== null && lng !== null && (
