@@ -2,6 +2,7 @@
 
 import hashlib
 import re
+import unicodedata
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from functools import lru_cache
@@ -129,7 +130,7 @@ def validate_name(column_name: str, name: str) -> str:
 
 def parse_event_type(cell: str) -> EventType:
     try:
-        return EventType(cell.lower() or EventType.CONCERT)
+        return EventType(normalize_name(cell) or EventType.CONCERT)
     except ValueError as error:
         raise RowError(f'type "{cell}" is neither concert nor festival') from error
 
@@ -145,7 +146,7 @@ def parse_artist_names(cell: str) -> list[str]:
 def parse_coordinate(cells: Cells, column_name: str, limit: int) -> float:
     cell = cells[column_name]
     # A coordinate is below 1,000, so a comma in it can only be a decimal mark.
-    text = cell.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+    text = unicodedata.normalize("NFKC", cell).replace(",", ".").replace("\N{MINUS SIGN}", "-")
     if not DECIMAL_PATTERN.fullmatch(text) or abs(float(text)) > limit:
         raise RowError(f'{column_name} "{cell}" is not a decimal number from -{limit} to {limit}')
     return float(text)
