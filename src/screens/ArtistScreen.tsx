@@ -7,6 +7,7 @@ import { DetailBoundary } from '@/components/DetailBoundary';
 import { DetailHero } from '@/components/DetailHero';
 import { ArtistEventRow } from '@/features/artists/ArtistEventRow';
 import { ArtistHeading } from '@/features/artists/ArtistHeading';
+import { FanPhotos } from '@/features/artists/FanPhotos';
 import { TopFans } from '@/features/artists/TopFans';
 import { EventListPage } from '@/features/eventLists/EventListPage';
 
@@ -37,7 +38,9 @@ export function ArtistScreen(): ReactNode {
               {artist.shareUrl !== null && <TopFans artistId={artist.id} />}
             </>
           }
-        />
+        >
+          <FanPhotos artistId={artist.id} />
+        </EventListPage>
       )}
     </DetailBoundary>
   );

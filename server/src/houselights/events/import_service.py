@@ -11,6 +11,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.core.bulk import build_any_filter
+from houselights.core.query_plans import reuse_query_plans
 from houselights.events.artist_service import find_or_create_artists
 from houselights.events.csv_parser import EventRow
 from houselights.events.models import PUBLIC_STATUSES, Event, EventArtist, EventStatus
@@ -99,6 +100,7 @@ async def import_rows(
         for row in new_rows
     ]
     drafts = await exclude_listed_events(db_session, drafts)
+    await reuse_query_plans(db_session)
     event_ids = await create_events(db_session, drafts, status=EventStatus.PUBLISHED, now=now)
 
     created_keys = {draft.import_key for draft in drafts}

@@ -64,12 +64,14 @@ async def find_or_create_public_venues(
     search_names = {draft: normalize_name(draft.name) for draft in drafts}
     venues = await db_session.scalars(
         select(Venue)
-        .where(Venue.is_public, build_any_filter(Venue.search_name, set(search_names.values())))
+        .where(build_any_filter(Venue.search_name, set(search_names.values())))
         .order_by(Venue.id)
     )
     venues_by_search_name = defaultdict(list)
     for venue in venues:
-        venues_by_search_name[venue.search_name].append(venue)
+        # As a SQL condition, this lets PostgreSQL choose the far slower partial trigram index.
+        if venue.is_public:
+            venues_by_search_name[venue.search_name].append(venue)
 
     venue_ids = {}
     for draft, search_name in search_names.items():
