@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import type { TabNavigatorProps } from '@/services/navigation';
-import { applyOpacity, createThemedStyles, roundedCorners, spacing } from '@/theme';
+import { applyOpacity, createThemedStyles, roundedCorners, spacing, useThemeColors } from '@/theme';
 
 import { HOME_INDICATOR_HEIGHT, STATUS_BAR_HEIGHT, TAB_BAR_HEIGHT } from './metrics';
 
@@ -25,6 +26,7 @@ function PreviewTabBar({
   navigateToTab,
 }: TabNavigatorProps & BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const { background } = useThemeColors();
 
   function pressTab(routeKey: string): void {
     // The stack of the focused tab answers this event by returning to its first screen.
@@ -33,29 +35,36 @@ function PreviewTabBar({
   }
 
   return (
-    <View role="tablist" style={styles.bar}>
-      {state.routes.map((route, index) => {
-        const tab = tabs.find(({ routeName }) => routeName === route.name);
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'text';
-        return (
-          tab && (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => pressTab(route.key)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <AppIcon name={isSelected ? tab.selectedIcon : tab.icon} size={23} color={color} />
-              <AppText variant="caption" color={color} style={styles.label}>
-                {tab.label}
-              </AppText>
-            </Touchable>
-          )
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={[applyOpacity(background, 0), background]}
+        locations={[0, 0.7]}
+        style={styles.scrollEdge}
+      />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const tab = tabs.find(({ routeName }) => routeName === route.name);
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary' : 'text';
+          return (
+            tab && (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => pressTab(route.key)}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+              >
+                <AppIcon name={isSelected ? tab.selectedIcon : tab.icon} size={23} color={color} />
+                <AppText variant="caption" color={color} style={styles.label}>
+                  {tab.label}
+                </AppText>
+              </Touchable>
+            )
+          );
+        })}
+      </View>
+    </>
   );
 }
 
@@ -76,6 +85,14 @@ export function PreviewTabs({ tabs }: TabNavigatorProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  scrollEdge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: TAB_INSETS.bottom,
+    pointerEvents: 'none',
+  },
   bar: {
     ...roundedCorners.full,
     position: 'absolute',
@@ -87,7 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.separator,
-    backgroundColor: applyOpacity(colors.card, 0.97),
+    backgroundColor: colors.card,
     boxShadow: '0 6px 24px #00000029',
   },
   tab: { ...roundedCorners.full, flexGrow: 1, alignItems: 'center', justifyContent: 'center' },

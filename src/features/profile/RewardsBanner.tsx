@@ -28,10 +28,12 @@ export function RewardsBanner({ user }: { user: UserResponse }): ReactNode {
         label={t('profile.rewards.progress')}
       />
       <AppText variant="footnote" color="secondaryText">
-        {t('profile.rewards.remaining', {
-          count: nextRewardPoints - points,
-          target: nextRewardPoints,
-        })}
+        {points === 0
+          ? t('profile.rewards.noPoints')
+          : t('profile.rewards.remaining', {
+              count: nextRewardPoints - points,
+              target: nextRewardPoints,
+            })}
       </AppText>
     </Card>
   );

@@ -9,6 +9,7 @@ export const profile = {
   rewards: {
     title: 'Rewards coming soon — your points are saved',
     progress: 'Progress to your next reward',
+    noPoints: 'Check in at a show to earn your first points',
     remaining_one: '{{count, number}} point to {{target, number}}',
     remaining_other: '{{count, number}} points to {{target, number}}',
   },
