@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "0015_moderation"
-down_revision = "0014_catalogue"
+down_revision = "0013_discovery"
 
 
 def reference_user(on_delete: str) -> sa.ForeignKey:
