@@ -2,8 +2,9 @@ from datetime import timedelta
 
 import pytest
 
+from houselights.core.geo import Position
 from houselights.events.models import EventStatus
-from tests.factories.events import BERLIN
+from tests.factories.events import BERLIN, offset_position
 from tests.factories.media_items import build_unique_photo, post_media
 
 
@@ -174,3 +175,42 @@ def test_date_correction_matches_unmatched_photos(
     moderator_client.put(f"/moderation/events/{live_concert.id}", json=body)
 
     assert get_points(member) == 10
+
+
+@pytest.fixture
+def correct_venue(moderator_client, live_concert, build_event_body):
+    def correct(name, position):
+        venue = {"name": name, **position._asdict()}
+        body = build_event_body(venue=venue, correctsVenue=True, startDate="2026-06-15")
+        moderator_client.put(f"/moderation/events/{live_concert.id}", json=body).raise_for_status()
+
+    return correct
+
+
+def test_venue_correction_applies_to_its_other_events(past_concert, correct_venue, guest_client):
+    position = offset_position(BERLIN, 100)
+
+    correct_venue("Astra", position)
+
+    venue = guest_client.get(f"/events/{past_concert.id}").json()["venue"]
+    assert (venue["name"], venue["city"], venue["lat"]) == ("Astra", "Berlin", position.lat)
+
+
+def test_venue_correction_matches_photos_of_its_other_events(
+    member, past_concert, correct_venue, get_points
+):
+    position = offset_position(BERLIN, 2_000)
+    post_media(member.client, build_unique_photo(past_concert.starts_at, position))
+
+    correct_venue("Astra", position)
+
+    assert get_points(member) == 10
+
+
+def test_venue_moved_to_another_country_gives_the_event_its_time_zone(
+    live_concert, correct_venue, guest_client
+):
+    correct_venue("Astra", Position(51.5, -0.14))
+
+    event = guest_client.get(f"/events/{live_concert.id}").json()
+    assert (event["venue"]["country"], event["startsAt"]) == ("GB", "2026-06-15T19:00:00Z")

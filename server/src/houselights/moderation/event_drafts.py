@@ -1,6 +1,6 @@
 """Turns the body of a proposal or of a moderator's edit into an `EventDraft`."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.cities import service as cities_service
 from houselights.core.bulk import build_any_filter
-from houselights.core.geo import Position, build_distance_expression
+from houselights.core.geo import Position, build_distance_expression, calculate_distance_m
 from houselights.core.text import normalize_name
 from houselights.core.time_zones import find_time_zone
 from houselights.events import artist_service, venue_service
@@ -23,6 +23,7 @@ from houselights.moderation.errors import InvalidEventError
 from houselights.moderation.schemas import EventRequest, NewArtist, NewVenue, Reference
 
 SAME_VENUE_DISTANCE_M = 250
+SAME_CITY_DISTANCE_M = 5_000
 
 
 @dataclass(frozen=True)
@@ -126,14 +127,30 @@ async def _get_artist_names(
 async def _get_or_create_venue_id(db_session: AsyncSession, candidate: EventCandidate) -> UUID:
     if isinstance(candidate.venue, Venue):
         return candidate.venue.id
-    city = cities_service.find_nearest_city(candidate.position)
-    draft = VenueDraft(
-        name=candidate.venue.name,
+    return await venue_service.create_venue(db_session, _build_venue_draft(candidate.venue))
+
+
+def _build_venue_draft(venue: NewVenue) -> VenueDraft:
+    position = Position(venue.lat, venue.lng)
+    city = cities_service.find_nearest_city(position)
+    return VenueDraft(
+        name=venue.name,
         city=city.name,
         region=city.region,
         country=city.country,
-        lat=candidate.position.lat,
-        lng=candidate.position.lng,
-        time_zone=candidate.schedule.time_zone,
+        lat=venue.lat,
+        lng=venue.lng,
+        time_zone=find_time_zone(position),
     )
-    return await venue_service.create_venue(db_session, draft)
+
+
+async def correct_venue(db_session: AsyncSession, venue: Venue, correction: NewVenue) -> None:
+    """A small move keeps the city, because the nearest one can be a suburb."""
+    draft = _build_venue_draft(correction)
+    if venue.lat is not None and venue.lng is not None:
+        distance_m = calculate_distance_m(
+            Position(venue.lat, venue.lng), Position(correction.lat, correction.lng)
+        )
+        if distance_m <= SAME_CITY_DISTANCE_M:
+            draft = replace(draft, city=venue.city, region=venue.region, country=venue.country)
+    await venue_service.update_venue(db_session, venue.id, draft, is_moderator_edit=True)

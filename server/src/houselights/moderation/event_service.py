@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.attendance import service as attendance_service
@@ -19,12 +20,12 @@ from houselights.media.match_service import rematch_unmatched_items
 from houselights.moderation.audit_log import Actor, record_action
 from houselights.moderation.duplicates import suggest_duplicates
 from houselights.moderation.errors import EventStatusConflictError, InvalidEventError
-from houselights.moderation.event_drafts import create_draft
+from houselights.moderation.event_drafts import correct_venue, create_draft
 from houselights.moderation.locks import lock_events_and_members
 from houselights.moderation.models import AuditAction, EventRejection
 from houselights.moderation.outcomes import notify_member
 from houselights.moderation.proposal_service import replace_event
-from houselights.moderation.schemas import EventRequest
+from houselights.moderation.schemas import EventEditRequest, NewVenue, Reference
 from houselights.scoring import service as scoring_service
 
 EDITABLE_STATUSES = (EventStatus.PENDING, EventStatus.PUBLISHED, EventStatus.CANCELLED)
@@ -106,16 +107,27 @@ async def restore_event(db_session: AsyncSession, actor: Actor, event_id: UUID) 
 
 
 async def edit_event(
-    db_session: AsyncSession, actor: Actor, event_id: UUID, request: EventRequest
+    db_session: AsyncSession, actor: Actor, event_id: UUID, request: EventEditRequest
 ) -> None:
     """Existing check-ins stand, even if the new geofence would have refused them."""
     event = await _lock_event(db_session, event_id, EDITABLE_STATUSES)
+    corrected_venue_id = None
+    if request.corrects_venue and isinstance(request.venue, NewVenue) and event.venue is not None:
+        corrected_venue_id = event.venue.id
+        await correct_venue(db_session, event.venue, request.venue)
+        request = request.model_copy(update={"venue": Reference(id=corrected_venue_id)})
+
     moderator = MemberViewer(actor.moderator_id, is_moderator=True)
     draft = await create_draft(db_session, moderator, request)
     has_moved = draft.venue_id != event.venue_id or draft.schedule.starts_at != event.starts_at
     previous_headliner_ids = await covers.find_headliner_ids(db_session, [event.id])
     await replace_event(db_session, event, draft, is_moderator_edit=True)
     await _update_dependents(db_session, actor, event)
+    if corrected_venue_id is not None:
+        event_ids = await db_session.scalars(
+            select(Event.id).filter_by(venue_id=corrected_venue_id)
+        )
+        await rematch_unmatched_items(db_session, event_ids.all(), actor.now)
     await covers.refresh_artist_covers(db_session, {*previous_headliner_ids, draft.artist_ids[0]})
     if has_moved and event.status is EventStatus.PUBLISHED:
         await alerts.notify_savers_of_change(db_session, event.id, actor.now)

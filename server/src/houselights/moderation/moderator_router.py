@@ -30,7 +30,7 @@ from houselights.moderation.errors import (
 )
 from houselights.moderation.schemas import (
     AuditLogEntry,
-    EventRequest,
+    EventEditRequest,
     MergeRequest,
     ModeratedCheckIn,
     ModeratedMember,
@@ -95,7 +95,7 @@ async def list_pending_events(
 
 @router.put("/events/{event_id}", status_code=204, responses=EDIT_ERRORS)
 async def edit_event(
-    event_id: UUID, body: EventRequest, actor: CurrentActor, db_session: DatabaseSession
+    event_id: UUID, body: EventEditRequest, actor: CurrentActor, db_session: DatabaseSession
 ) -> None:
     await event_service.edit_event(db_session, actor, event_id, body)
 

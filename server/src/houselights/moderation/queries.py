@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, ScalarSelect, Select, and_, func, select, tuple_
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.models import User
@@ -34,8 +34,10 @@ OPEN_REPORTS = (
     select(
         Report.owner_id,
         Report.sha256,
-        array_agg(aggregate_order_by(Report.id, Report.created_at, Report.id))[1].label("id"),
-        array_agg(aggregate_order_by(Report.reason, Report.created_at, Report.id)).label("reasons"),
+        func.array_agg(aggregate_order_by(Report.id, Report.created_at, Report.id))[1].label("id"),
+        func.array_agg(aggregate_order_by(Report.reason, Report.created_at, Report.id)).label(
+            "reasons"
+        ),
         func.min(Report.created_at).label("first_reported_at"),
     )
     .where(Report.status == ReportStatus.OPEN)

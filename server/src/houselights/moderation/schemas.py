@@ -61,6 +61,14 @@ class ProposalRequest(EventRequest):
     )
 
 
+class EventEditRequest(EventRequest):
+    corrects_venue: bool = Field(
+        False,
+        description="A `venue` with a name and a position replaces those of the current venue, "
+        "for all of its events.",
+    )
+
+
 class LikelyDuplicates(Schema):
     events: list[EventCard]
 
