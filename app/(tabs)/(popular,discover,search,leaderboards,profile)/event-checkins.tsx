@@ -1,0 +1,1 @@
+export { EventCheckInsScreen as default } from '@/screens/EventCheckInsScreen';

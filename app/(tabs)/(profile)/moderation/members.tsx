@@ -1,0 +1,1 @@
+export { ModeratedMembersScreen as default } from '@/screens/ModeratedMembersScreen';
