@@ -20,7 +20,6 @@ from houselights.core.logs import RequestLogMiddleware
 from houselights.core.schemas import Schema
 from houselights.core.settings import Settings
 from houselights.discovery.router import router as discovery_router
-from houselights.events.router import router as events_router
 from houselights.favorites.router import router as favorites_router
 from houselights.leaderboards.router import router as leaderboards_router
 from houselights.media.router import router as media_router
@@ -28,7 +27,6 @@ from houselights.moderation.router import router as moderation_router
 from houselights.notifications.router import router as notifications_router
 from houselights.profile.router import router as profile_router
 from houselights.scheduler import run_scheduler
-from houselights.scoring.router import router as scoring_router
 from houselights.spotify.router import router as spotify_router
 
 # Upload routes raise this limit with their own `max_body_size`.
@@ -58,10 +56,8 @@ ROUTERS = [
     health_router,
     cities_router,
     accounts_router,
-    events_router,
     notifications_router,
     favorites_router,
-    scoring_router,
     attendance_router,
     checkins_router,
     media_router,

@@ -9,16 +9,10 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 
 from houselights.accounts import jobs as accounts_jobs
-from houselights.attendance import jobs as attendance_jobs
-from houselights.catalogue import jobs as catalogue_jobs
-from houselights.checkins import jobs as checkins_jobs
-from houselights.cities import jobs as cities_jobs
 from houselights.context import AppContext, Job
 from houselights.core.database import Database
 from houselights.core.models import JobRun
 from houselights.discovery import jobs as discovery_jobs
-from houselights.events import jobs as events_jobs
-from houselights.favorites import jobs as favorites_jobs
 from houselights.leaderboards import jobs as leaderboards_jobs
 from houselights.media import jobs as media_jobs
 from houselights.moderation import jobs as moderation_jobs
@@ -30,19 +24,13 @@ from houselights.spotify import jobs as spotify_jobs
 MAX_POLL_INTERVAL = timedelta(minutes=1)
 
 JOBS = [
-    *cities_jobs.JOBS,
     *accounts_jobs.JOBS,
-    *events_jobs.JOBS,
     *notifications_jobs.JOBS,
-    *favorites_jobs.JOBS,
     *scoring_jobs.JOBS,
-    *attendance_jobs.JOBS,
-    *checkins_jobs.JOBS,
     *media_jobs.JOBS,
     *spotify_jobs.JOBS,
     *leaderboards_jobs.JOBS,
     *discovery_jobs.JOBS,
-    *catalogue_jobs.JOBS,
     *moderation_jobs.JOBS,
     *profile_jobs.JOBS,
 ]

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "0003_accounts"
-down_revision = "0002_cities"
+down_revision = "0002_core"
 
 
 def upgrade() -> None:

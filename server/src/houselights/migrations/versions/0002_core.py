@@ -1,14 +1,13 @@
-"""Create the trigram extension and the rate limit and job tables."""
+"""Create the rate limit and job tables."""
 
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0001_core"
-down_revision = None
+revision = "0002_core"
+down_revision = "0001_extensions"
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "rate_limit_counter",
         sa.Column("key", sa.LargeBinary, primary_key=True),

@@ -1,3 +1,0 @@
-from houselights.context import Job
-
-JOBS: list[Job] = []

@@ -1,0 +1,10 @@
+"""Create the trigram extension, which search uses."""
+
+from alembic import op
+
+revision = "0001_extensions"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
