@@ -16,7 +16,7 @@ test('Settings', async ({ api, phone }) => {
   await expect(phone.getText('Sam Rivera').last()).toBeVisible();
   await phone.captureScreen('settings');
 
-  await phone.scrollBy(620);
+  await phone.scrollBy(420);
   await phone.captureScreen('settings-middle');
   await phone.scrollBy(2000);
   await phone.captureScreen('settings-end');

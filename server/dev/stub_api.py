@@ -66,7 +66,7 @@ State = Annotated[StubState, Depends(get_state)]
 
 async def require_member(credentials: BearerCredentials, state: State) -> StubMember:
     session_id = sessions.decode_session_id(
-        state.settings, credentials.credentials if credentials else ""
+        state.settings.secret_key, credentials.credentials if credentials else ""
     )
     if member := state.members_by_session_id.get(session_id):
         return member

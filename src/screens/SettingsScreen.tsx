@@ -11,6 +11,7 @@ import { AboutRows } from '@/features/settings/AboutRows';
 import { AccountRows } from '@/features/settings/AccountRows';
 import { PrivacyRows } from '@/features/settings/PrivacyRows';
 import { UserBoundary } from '@/features/settings/UserBoundary';
+import { SpotifySettings } from '@/features/spotify/SpotifySettings';
 import { useSession } from '@/stores/sessionStore';
 
 export function SettingsScreen(): ReactNode {
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
           {(user) => (
             <>
               <AccountRows user={user} />
+              <SpotifySettings />
               <ImportSettings />
               <RowGroup>
                 <GroupRow

@@ -52,15 +52,21 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_current_time(context: Context) -> datetime:
+# FastAPI resolves a sub-dependency once per dependant, so those that run on every request call
+# `get_context` directly.
+async def get_current_time(connection: HTTPConnection) -> datetime:
+    context = await get_context(connection)
     return context.adapters.clock.now()
 
 
-async def open_transaction(context: Context) -> AsyncIterator[AsyncSession]:
-    async with context.database.transaction() as db_session:
+async def open_database_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Open one transaction per request, except for a GET, whose statements each autocommit."""
+    database = (await get_context(connection)).database
+    is_read = connection.scope.get("method") == "GET"
+    async with database.open_read_session() if is_read else database.transaction() as db_session:
         yield db_session
 
 
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 # The function scope commits before the response is sent, so a 2xx status means a durable write.
-DatabaseSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(open_database_session, scope="function")]

@@ -1,5 +1,6 @@
 """Runs each domain's jobs. Every API process polls, and PostgreSQL picks the one that runs."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
@@ -61,6 +62,16 @@ async def run_job_if_due(job: Job, context: AppContext, lock_database: Database)
     logger.debug("job_finished", job=job.name)
 
 
+async def poll_job(job: Job, context: AppContext, lock_database: Database) -> None:
+    try:
+        await run_job_if_due(job, context, lock_database)
+    except asyncio.CancelledError:
+        # Shutdown cancels running jobs, which APScheduler would log as failures.
+        logger.info("job_cancelled", job=job.name)
+    except Exception:
+        logger.exception("job_failed", job=job.name)
+
+
 @asynccontextmanager
 async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
     # A lock occupies a connection for the whole run, so locks stay out of the request pool.
@@ -68,7 +79,7 @@ async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC)
     for job in JOBS:
         scheduler.add_job(
-            run_job_if_due,
+            poll_job,
             "interval",
             args=(job, context, lock_database),
             name=job.name,

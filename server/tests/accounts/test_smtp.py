@@ -2,6 +2,8 @@
 
 import asyncio
 from email import message_from_bytes, policy
+from email.message import EmailMessage
+from unittest.mock import AsyncMock
 
 import pytest
 from aiosmtpd.smtp import SMTP
@@ -54,3 +56,14 @@ def test_refusal_by_the_mail_server_is_reported(guest_client, smtp_handler):
         guest_client.post("/auth/magic", json={"email": EMAIL}).json()["code"]
         == "email_unavailable"
     )
+
+
+def test_password_for_a_remote_host_requires_tls(monkeypatch):
+    send = AsyncMock()
+    monkeypatch.setattr("aiosmtplib.send", send)
+    sender = SmtpEmailSender(AnyUrl("smtp://robin:p%40ss@mail.example.com:587"))
+
+    asyncio.run(sender.send_message(EmailMessage()))
+
+    arguments = send.await_args.kwargs
+    assert (arguments["password"], arguments["start_tls"]) == ("p@ss", True)

@@ -5,7 +5,7 @@ from unittest.mock import AsyncMock
 import pytest
 
 from houselights.context import Job
-from houselights.scheduler import JOBS, run_job_if_due
+from houselights.scheduler import JOBS, poll_job, run_job_if_due
 
 
 @pytest.fixture
@@ -14,16 +14,16 @@ def job():
 
 
 @pytest.fixture
-def poll_job(job, context, run_async):
-    return lambda: run_async(run_job_if_due, job, context, context.database)
+def poll(job, context, run_async):
+    return lambda: run_async(poll_job, job, context, context.database)
 
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_count"), [(59, 1), (60, 2)])
-def test_job_runs_once_per_interval(job, poll_job, clock, elapsed_minutes, expected_count):
-    poll_job()
+def test_job_runs_once_per_interval(job, poll, clock, elapsed_minutes, expected_count):
+    poll()
     clock.advance(minutes=elapsed_minutes)
 
-    poll_job()
+    poll()
 
     assert job.run.await_count == expected_count
 
@@ -37,12 +37,11 @@ def test_concurrent_polls_run_the_job_once(job, context, run_async):
     assert job.run.await_count == 1
 
 
-def test_failed_job_runs_again_at_the_next_poll(job, poll_job):
+def test_failed_job_runs_again_at_the_next_poll(job, poll):
     job.run.side_effect = [RuntimeError, None]
-    with pytest.raises(RuntimeError):
-        poll_job()
+    poll()
 
-    poll_job()
+    poll()
 
     assert job.run.await_count == 2
 

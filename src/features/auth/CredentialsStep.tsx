@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { signInWithPasswordMutation, type SessionResponse } from '@/api/generated';
-import { Artwork } from '@/components/Artwork';
 import { Button } from '@/components/Button';
-import { roundedCorners } from '@/theme';
+import { StageLights } from '@/components/StageLights';
+import { darkColors, lightColors, roundedCorners } from '@/theme';
 
 import { EmailField, PasswordField } from './fields';
 import { emailSchema, passwordSchema } from './fieldSchemas';
@@ -116,9 +117,13 @@ export function CredentialsStep({
   }
   return (
     <>
-      <View style={styles.artwork}>
-        <Artwork seed="houselights" name={t('common.appName')} image={null} />
-      </View>
+      <LinearGradient
+        aria-hidden
+        colors={[lightColors.primary, darkColors.card]}
+        style={styles.artwork}
+      >
+        <StageLights />
+      </LinearGradient>
       <StepHeading title={t('auth.emailStep.title')} message={t('auth.emailStep.message')} />
       <EmailField control={control} name="email" onSubmitEditing={() => void requestCode()} />
       <RequestError error={sendCode.error} />

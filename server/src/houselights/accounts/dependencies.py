@@ -4,7 +4,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from houselights.accounts.sessions import AuthenticatedUser, authenticate_token
-from houselights.context import Context, DatabaseSession
+from houselights.context import DatabaseSession, get_context
 from houselights.core.errors import ForbiddenError, UnauthorizedError
 
 BearerCredentials = Annotated[
@@ -13,11 +13,12 @@ BearerCredentials = Annotated[
 
 
 async def find_user(
-    credentials: BearerCredentials, context: Context, db_session: DatabaseSession
+    request: Request, credentials: BearerCredentials, db_session: DatabaseSession
 ) -> AuthenticatedUser | None:
     """Return None for a guest. A revoked token answers 401, so that the app signs out."""
     if credentials is None:
         return None
+    context = await get_context(request)
     now = context.adapters.clock.now()
     return await authenticate_token(db_session, context.settings, credentials.credentials, now)
 

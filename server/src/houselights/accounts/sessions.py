@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +17,7 @@ from houselights.core.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 10_000
 
 # Built once, because every authenticated request runs it.
 _SELECT_SESSION_USER = (
@@ -39,21 +42,23 @@ class AuthenticatedUser:
         return self.role is Role.MODERATOR
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def encode_token(settings: Settings, user_id: UUID, session_id: UUID, expires_at: datetime) -> str:
     claims = {"sub": str(user_id), "jti": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def decode_session_id(secret_key: SecretStr, token: str) -> UUID:
+    """Caching is safe, because the caller checks the session's row on every request."""
     try:
         # The session row enforces the expiry, against the injected clock.
         claims = jwt.decode(
             token,
-            load_signing_key(settings),
+            load_signing_key(secret_key),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["jti"], "verify_exp": False},
         )
@@ -78,7 +83,7 @@ async def authenticate_token(
     db_session: AsyncSession, settings: Settings, token: str, now: datetime
 ) -> AuthenticatedUser:
     """Return the token's user, or raise `UnauthorizedError`."""
-    session_id = decode_session_id(settings, token)
+    session_id = decode_session_id(settings.secret_key, token)
     result = await db_session.execute(_SELECT_SESSION_USER, {"session_id": session_id, "now": now})
     row = result.one_or_none()
     if row is None:

@@ -6,6 +6,7 @@ import aiosmtplib
 from pydantic import AnyUrl
 
 SMTP_TIMEOUT_S = 10
+LOCAL_HOSTS = ("localhost", "127.0.0.1", "[::1]")
 
 
 class EmailDeliveryError(Exception):
@@ -17,13 +18,17 @@ class EmailSender(Protocol):
 
 
 class SmtpEmailSender:
-    """`smtps://` connects over TLS. `smtp://` upgrades with STARTTLS when the server offers it."""
+    """`smtps://` connects over TLS. `smtp://` upgrades with STARTTLS when the server offers it.
+
+    Credentials never travel unencrypted to another host.
+    """
 
     def __init__(self, smtp_url: AnyUrl) -> None:
         self._smtp_url = smtp_url
 
     async def send_message(self, message: EmailMessage) -> None:
         url = self._smtp_url
+        needs_start_tls = url.scheme == "smtp" and url.password and url.host not in LOCAL_HOSTS
         try:
             await aiosmtplib.send(
                 message,
@@ -32,6 +37,7 @@ class SmtpEmailSender:
                 username=unquote(url.username) if url.username else None,
                 password=unquote(url.password) if url.password else None,
                 use_tls=url.scheme == "smtps",
+                start_tls=True if needs_start_tls else None,
                 timeout=SMTP_TIMEOUT_S,
             )
         except (aiosmtplib.SMTPException, OSError) as error:

@@ -50,6 +50,9 @@ class Database:
             hide_parameters=True,
         )
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._create_autocommit_session = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+        )
 
     @asynccontextmanager
     async def transaction(self) -> AsyncIterator[AsyncSession]:
@@ -66,6 +69,13 @@ class Database:
             except Exception:
                 # The write is durable, so the request must still report success.
                 logger.exception("after_commit_callback_failed")
+
+    def open_read_session(self) -> AsyncSession:
+        """Return a session without a transaction, which saves the BEGIN and COMMIT round trips.
+
+        Under READ COMMITTED each statement takes its own snapshot, so it reads the same rows.
+        """
+        return self._create_autocommit_session()
 
     async def close(self) -> None:
         await self.engine.dispose()
