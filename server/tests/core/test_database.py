@@ -1,3 +1,4 @@
+import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
@@ -5,7 +6,7 @@ from sqlalchemy import func, select
 
 from houselights.accounts import service
 from houselights.accounts.models import User
-from houselights.core.database import run_after_commit
+from houselights.core.database import Database, run_after_commit
 
 
 def test_failed_transaction_rolls_back_and_skips_its_callbacks(call_service, execute_sql, clock):
@@ -48,3 +49,22 @@ def test_failing_callback_does_not_stop_the_next_one(call_service):
     call_service(add_callbacks)
 
     assert second_callback.await_count == 1
+
+
+def test_waiting_request_gets_a_connection_before_later_ones(settings, run_async):
+    database = Database(settings.model_copy(update={"database_pool_size": 1}))
+    served_clients = []
+
+    async def query_repeatedly(client_name):
+        for _ in range(3):
+            async with database.transaction() as db_session:
+                await db_session.execute(select(1))
+                served_clients.append(client_name)
+
+    async def run_clients():
+        await asyncio.gather(query_repeatedly("a"), query_repeatedly("b"))
+        await database.close()
+
+    run_async(run_clients)
+
+    assert served_clients == ["a", "b"] * 3

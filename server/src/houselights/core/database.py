@@ -1,10 +1,15 @@
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
+from functools import cached_property
 from typing import Any
 
 import asyncpg
 import structlog
+from sqlalchemy import AsyncAdaptedQueuePool, PoolProxiedConnection
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.util import await_only
 
 from houselights.core.settings import DatabaseSettings
 
@@ -38,12 +43,39 @@ async def connect_database(database_url: str) -> "asyncpg.Connection[Any]":
         ) from error
 
 
+class FifoPool(AsyncAdaptedQueuePool):
+    """Serves callers in order of arrival.
+
+    The default pool lets a new caller take a returned connection ahead of the waiting ones, so
+    under load some of them time out while others are served at once.
+    """
+
+    @cached_property
+    def _checkout_lock(self) -> asyncio.Lock:
+        return asyncio.Lock()
+
+    def connect(self) -> PoolProxiedConnection:
+        await_only(self._acquire_checkout_lock())
+        try:
+            return super().connect()
+        finally:
+            self._checkout_lock.release()
+
+    async def _acquire_checkout_lock(self) -> None:
+        try:
+            async with asyncio.timeout(self.timeout()):
+                await self._checkout_lock.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError(f"no database connection within {self.timeout()} s") from error
+
+
 class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         # asyncpg parses the URL itself, so that libpq parameters such as sslmode work.
         self.engine = create_async_engine(
             "postgresql+asyncpg://",
             async_creator=lambda: connect_database(settings.database_url),
+            poolclass=FifoPool,
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_S,
