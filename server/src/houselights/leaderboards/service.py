@@ -5,17 +5,14 @@ from datetime import datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, and_, delete, func, select, tuple_
+from sqlalchemy import Row, delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from houselights.accounts.models import User
-from houselights.accounts.queries import IS_RANKED_USER, build_not_blocked_filter
 from houselights.accounts.sessions import AuthenticatedUser
 from houselights.core.pagination import Page, PageRequest, build_page
-from houselights.events.cards import build_artist_card, select_artist_cards
+from houselights.events.cards import build_artist_card
 from houselights.events.errors import ArtistNotFoundError
-from houselights.events.models import Artist
 from houselights.favorites.queries import build_artist_access_filter
 from houselights.leaderboards import queries
 from houselights.leaderboards.models import ArtistRanking
@@ -27,14 +24,6 @@ from houselights.leaderboards.schemas import (
     ViewerStanding,
 )
 from houselights.scoring.models import FanScore
-from houselights.scoring.queries import build_higher_score_filter
-
-_SELECT_RANKED_ARTISTS = (
-    select_artist_cards()
-    .add_columns(ArtistRanking.rank, ArtistRanking.checkin_count)
-    .join(ArtistRanking, ArtistRanking.artist_id == Artist.id)
-    .order_by(ArtistRanking.rank, ArtistRanking.artist_id)
-)
 
 
 class FanCursor(NamedTuple):
@@ -69,10 +58,10 @@ async def refresh_artist_ranking(db_session: AsyncSession, now: datetime) -> Non
 async def list_ranked_artists(
     db_session: AsyncSession, page_request: PageRequest, public_url: str
 ) -> Page[RankedArtist]:
-    statement = _SELECT_RANKED_ARTISTS.limit(page_request.fetch_limit)
+    statement = queries.SELECT_RANKED_ARTISTS
     if last_key := page_request.decode_key(tuple[int, UUID]):
         statement = statement.where(tuple_(ArtistRanking.rank, ArtistRanking.artist_id) > last_key)
-    rows = await db_session.execute(statement)
+    rows = await db_session.execute(statement, {"limit": page_request.fetch_limit})
     return build_page(
         rows.all(),
         page_request,
@@ -97,24 +86,14 @@ def assign_ranks(rows: Sequence[Row[Any]], previous: FanCursor | None) -> dict[U
 async def list_ranked_fans(
     db_session: AsyncSession, artist_id: UUID, viewer_id: UUID | None, page_request: PageRequest
 ) -> Page[RankedFan]:
-    statement = (
-        select(
-            FanScore.user_id,
-            FanScore.points,
-            User.display_name,
-            build_not_blocked_filter(viewer_id, FanScore.user_id).label("is_visible"),
-        )
-        .join(User, and_(User.id == FanScore.user_id, IS_RANKED_USER))
-        .where(FanScore.artist_id == artist_id)
-        .order_by(FanScore.points.desc(), FanScore.user_id.desc())
-        .limit(page_request.fetch_limit)
-    )
+    statement = queries.SELECT_RANKED_FANS
     last_key = page_request.decode_key(tuple[int, UUID, int, int])
     previous = FanCursor(*last_key) if last_key else None
     if previous:
         sort_key = tuple_(FanScore.points, FanScore.user_id)
         statement = statement.where(sort_key < (previous.points, previous.user_id))
-    rows = (await db_session.execute(statement)).all()
+    parameters = {"artist_id": artist_id, "viewer_id": viewer_id, "limit": page_request.fetch_limit}
+    rows = (await db_session.execute(statement, parameters)).all()
 
     cursors = assign_ranks(rows, previous)
     page = build_page(
@@ -138,31 +117,34 @@ async def get_viewer_standing(
     db_session: AsyncSession, artist_id: UUID, user_id: UUID
 ) -> ViewerStanding:
     result = await db_session.execute(
-        select(User.appears_in_rankings, FanScore.points)
-        .outerjoin(FanScore, and_(FanScore.user_id == User.id, FanScore.artist_id == artist_id))
-        .where(User.id == user_id)
+        queries.SELECT_VIEWER_STANDING, {"artist_id": artist_id, "viewer_id": user_id}
     )
-    appears_in_rankings, points = result.one()
-    if points is None:
-        return ViewerStanding(
-            rank=None, points=0, is_hidden=not appears_in_rankings, next_rank=None
-        )
-
-    histogram = await db_session.execute(
-        select(FanScore.points, func.count().label("fan_count"))
-        .where(build_higher_score_filter(artist_id, points))
-        .group_by(FanScore.points)
-        .order_by(FanScore.points)
-    )
-    higher_scores = histogram.all()
-    rank = 1 + sum(row.fan_count for row in higher_scores)
+    rows = result.all()
+    nearest = rows[0]
+    rank = 1 + sum(row.fan_count or 0 for row in rows)
     next_rank = None
-    if higher_scores:
-        nearest = higher_scores[0]
-        next_rank = NextRank(rank=rank - nearest.fan_count, points_behind=nearest.points - points)
+    if nearest.higher_points is not None:
+        points_behind = nearest.higher_points - nearest.points
+        next_rank = NextRank(rank=rank - nearest.fan_count, points_behind=points_behind)
     return ViewerStanding(
-        rank=rank, points=points, is_hidden=not appears_in_rankings, next_rank=next_rank
+        rank=None if nearest.points is None else rank,
+        points=nearest.points or 0,
+        is_hidden=not nearest.appears_in_rankings,
+        next_rank=next_rank,
     )
+
+
+async def get_artist_row(
+    db_session: AsyncSession, artist_id: UUID, viewer: AuthenticatedUser | None
+) -> Row[Any]:
+    parameters = {"artist_id": artist_id}
+    row = (await db_session.execute(queries.SELECT_ARTIST, parameters)).one_or_none()
+    if row is not None and not row.is_public:
+        statement = queries.SELECT_ARTIST.where(build_artist_access_filter(viewer))
+        row = (await db_session.execute(statement, parameters)).one_or_none()
+    if row is None:
+        raise ArtistNotFoundError
+    return row
 
 
 async def get_fan_leaderboard(
@@ -172,12 +154,7 @@ async def get_fan_leaderboard(
     page_request: PageRequest,
     public_url: str,
 ) -> FanLeaderboard:
-    result = await db_session.execute(
-        select_artist_cards().where(Artist.id == artist_id, build_artist_access_filter(viewer))
-    )
-    artist_row = result.one_or_none()
-    if artist_row is None:
-        raise ArtistNotFoundError
+    artist_row = await get_artist_row(db_session, artist_id, viewer)
     page = await list_ranked_fans(
         db_session, artist_id, viewer.id if viewer else None, page_request
     )
