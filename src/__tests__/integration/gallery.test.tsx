@@ -221,7 +221,7 @@ describe('choosing an event', () => {
     fakeApi.respond('GET /search/events', createPage([foundEvent]));
     await openAssignSheet(unmatchedPhoto);
 
-    await user.type(await screen.findByLabelText('Search by artist, venue or city'), 'glass');
+    await user.type(await screen.findByLabelText('Search events'), 'glass');
 
     expect(await screen.findAllByText('Glass Harbour')).toHaveLength(1);
   });

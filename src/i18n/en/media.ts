@@ -104,7 +104,7 @@ export const media = {
     message_other:
       'These {{count, number}} items will be private. Choosing an event doesn’t check you in.',
     moved: 'Moved to {{title}}.',
-    searchLabel: 'Search by artist, venue or city',
+    searchLabel: 'Search events',
     suggested: 'Suggested',
     results: 'Results',
     removeEvent: 'Mark as Unmatched',

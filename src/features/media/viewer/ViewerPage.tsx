@@ -41,7 +41,7 @@ export function ViewerPage({
       <Image
         source={{ uri: item.thumbnailUrl, headers }}
         contentFit="contain"
-        style={StyleSheet.absoluteFill}
+        style={styles.image}
       />
       {hasFailed ? (
         <InlineMessage tone="error" message={t('media.viewer.loadFailed')} style={styles.error}>
@@ -60,7 +60,7 @@ export function ViewerPage({
             // The full resolution keeps a zoomed photo sharp.
             allowDownscaling={false}
             onError={() => setHasFailed(true)}
-            style={StyleSheet.absoluteFill}
+            style={styles.image}
           />
           {item.videoUrl !== null && isCurrent && (
             <VideoPlayer
@@ -78,5 +78,6 @@ export function ViewerPage({
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center' },
+  image: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   error: { margin: spacing.xl },
 });

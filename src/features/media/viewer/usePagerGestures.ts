@@ -21,6 +21,8 @@ import {
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 10;
+/** A pan keeps to the axis along which it first covers this distance. */
+const AXIS_DISTANCE = 4;
 const SETTLE_ANIMATION = { duration: 220 };
 
 interface PagerOptions {
@@ -63,7 +65,7 @@ export function usePagerGestures({
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const panMode = useSharedValue<'zoom' | 'page' | 'dismiss'>('page');
+  const panMode = useSharedValue<'undecided' | 'zoom' | 'page' | 'dismiss'>('undecided');
   const contentSize = photoSize ?? frame;
 
   useEffect(() => {
@@ -83,19 +85,18 @@ export function usePagerGestures({
 
   const pan = usePanGesture({
     averageTouches: true,
-    onActivate: ({ velocityX, velocityY, numberOfPointers }) => {
-      if (scale.get() > 1 || numberOfPointers > 1) {
-        panMode.set('zoom');
-      } else {
-        panMode.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'dismiss' : 'page');
-      }
+    onActivate: ({ numberOfPointers }) => {
+      panMode.set(scale.get() > 1 || numberOfPointers > 1 ? 'zoom' : 'undecided');
     },
     onUpdate: ({ changeX, changeY, translationX, translationY }) => {
+      if (panMode.get() === 'undecided' && Math.hypot(translationX, translationY) > AXIS_DISTANCE) {
+        panMode.set(Math.abs(translationY) > Math.abs(translationX) ? 'dismiss' : 'page');
+      }
       if (panMode.get() === 'zoom') {
         moveZoomedPhoto(offsetX.get() + changeX, offsetY.get() + changeY);
       } else if (panMode.get() === 'page') {
         position.set(index - translationX / frame.width);
-      } else {
+      } else if (panMode.get() === 'dismiss') {
         dismissOffset.set(Math.max(translationY, 0));
       }
     },
