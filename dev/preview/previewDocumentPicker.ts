@@ -1,17 +1,10 @@
 import type { DocumentPickerService } from '@/services/documentPicker';
 
-/** Opens the browser's file chooser. */
+import { chooseFiles } from '../library/browserFiles';
+
 export const previewDocumentPicker: DocumentPickerService = {
-  pickDocument() {
-    return new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.addEventListener('cancel', () => resolve(null));
-      input.addEventListener('change', () => {
-        const file = input.files?.[0];
-        resolve(file ? { name: file.name, sizeBytes: file.size, formPart: file } : null);
-      });
-      input.click();
-    });
+  async pickDocument() {
+    const [file] = await chooseFiles({ multiple: false, accept: '' });
+    return file ? { name: file.name, sizeBytes: file.size, formPart: file } : null;
   },
 };

@@ -2,12 +2,12 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyView } from '@/components/EmptyView';
 import { HeaderButton } from '@/components/HeaderButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { MemberOnly } from '@/features/auth/MemberOnly';
 import { CatalogueSummaryLine } from '@/features/catalogue/CatalogueSummaryLine';
 import { CatalogueTimeline } from '@/features/catalogue/CatalogueTimeline';
-import { EmptyView } from '@/components/EmptyView';
 
 type ShowsParameters = Partial<Record<'title' | 'artistId' | 'isPublic' | 'cityId', string>>;
 

@@ -6,7 +6,7 @@ import { OptionPickerSheet } from '@/components/pickers/OptionPickerSheet';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { historyImport } from '@/i18n/en/historyImport';
 
-import { assignColumnRole } from './columnRoles';
+import { assignColumnRole, listFilledColumns } from './columnRoles';
 
 const COLUMN_ROLES = Object.keys(historyImport.columns.roles) as ColumnRole[];
 
@@ -20,11 +20,7 @@ export function ColumnMapping({ preview, onChange }: ColumnMappingProps): ReactN
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const { dateOrder } = preview;
   const roles = preview.columns.map((column) => column.role);
-  const columns = preview.columns.map((column, index) => ({
-    ...column,
-    index,
-    name: column.name || t('historyImport.columns.unnamed', { number: index + 1 }),
-  }));
+  const columns = listFilledColumns(preview.columns);
   const editedColumn = columns.find((column) => column.index === editedIndex);
 
   return (
@@ -43,19 +39,17 @@ export function ColumnMapping({ preview, onChange }: ColumnMappingProps): ReactN
         </RowGroup>
       )}
       <RowGroup footnote={t('historyImport.columns.footnote')}>
-        {columns
-          .filter((column) => column.example !== '')
-          .map(({ index, name, example, role }) => (
-            <GroupRow
-              key={index}
-              label={name}
-              description={example}
-              value={t(`historyImport.columns.roles.${role}`)}
-              valueColor={role === 'ignored' ? 'secondaryText' : 'primary'}
-              accessory="expand"
-              onPress={() => setEditedIndex(index)}
-            />
-          ))}
+        {columns.map(({ index, name, example, role }) => (
+          <GroupRow
+            key={index}
+            label={name}
+            description={example}
+            value={t(`historyImport.columns.roles.${role}`)}
+            valueColor={role === 'ignored' ? 'secondaryText' : 'primary'}
+            accessory="expand"
+            onPress={() => setEditedIndex(index)}
+          />
+        ))}
       </RowGroup>
       {editedColumn && (
         <OptionPickerSheet

@@ -8,6 +8,8 @@ import { IconLine } from '@/components/IconLine';
 import { i18n } from '@/i18n';
 import type { IconName } from '@/theme';
 
+import { listFilledColumns } from './columnRoles';
+
 const DATE_ORDERS: DateOrder[] = ['day_first', 'month_first'];
 const OUTCOME_ICONS: [ImportOutcome, IconName][] = [
   ['matched', 'link'],
@@ -73,6 +75,9 @@ export function PreviewSummary({ preview, isBusy, onCommit }: PreviewSummaryProp
   const { t } = useTranslation();
   const commitLabel = formatCommitLabel(preview);
   const skippedCount = preview.skippedRows.length;
+  const ignoredNames = listFilledColumns(preview.columns)
+    .filter((column) => column.role === 'ignored')
+    .map((column) => column.name);
 
   function renderOutcome([outcome, icon]: [ImportOutcome, IconName]): ReactNode {
     const count = preview.events.filter((event) => event.outcome === outcome).length;
@@ -88,6 +93,15 @@ export function PreviewSummary({ preview, isBusy, onCommit }: PreviewSummaryProp
       {OUTCOME_ICONS.map(renderOutcome)}
       {skippedCount > 0 && (
         <IconLine icon="alert" text={t('historyImport.preview.skipped', { count: skippedCount })} />
+      )}
+      {ignoredNames.length > 0 && (
+        <IconLine
+          icon="eyeOff"
+          text={t('historyImport.preview.ignoredColumns', {
+            count: ignoredNames.length,
+            names: ignoredNames.join(', '),
+          })}
+        />
       )}
       <Button
         label={commitLabel ?? t('historyImport.preview.nothingNew')}

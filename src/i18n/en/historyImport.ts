@@ -41,6 +41,8 @@ export const historyImport = {
     existing: '{{count, number}} already in your Catalogue',
     skipped_one: '{{count, number}} row skipped',
     skipped_other: '{{count, number}} rows skipped',
+    ignoredColumns_one: 'Column not imported: {{names}}',
+    ignoredColumns_other: 'Columns not imported: {{names}}',
     addShows_one: 'Add {{count, number}} show',
     addShows_other: 'Add {{count, number}} shows',
     addNotes_one: 'Add {{count, number}} note',
