@@ -18,7 +18,6 @@ test('History import', async ({ phone, page }) => {
   await phone.captureScreen('history-import-skipped');
 
   await phone.pressTab('Columns');
-  await phone.scrollBy(300);
   await phone.captureScreen('history-import-columns');
 
   await phone.pressButton('Add 2 shows');

@@ -29,6 +29,7 @@ def test_date_and_artist_are_enough(member_client):
     ("location", "expected_location"),
     [
         ("portland, me", "Portland, Maine, United States"),
+        ("Lisbon", "Lisbon, Portugal"),
         ("München", "München, Bavaria, Germany"),
         ("Nowhere Farm, Portugal", "Nowhere Farm, Portugal"),
         ("Nowhere Farm, CA", "Nowhere Farm, CA"),

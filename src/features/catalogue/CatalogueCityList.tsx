@@ -48,7 +48,7 @@ export function CatalogueCityList({
       <ListRow
         leading={<IconTile icon="city" />}
         title={city.name}
-        details={joinDetails([city.region !== city.name && city.region, city.countryName])}
+        details={joinDetails([!city.region?.includes(city.name) && city.region, city.countryName])}
         trailing={
           <AppText variant="label" color="primary">
             {countText}

@@ -14,6 +14,8 @@ const CITY_MAP_HEIGHT = 240;
 /** Keeps the outermost pins and their names inside the map. */
 const PIN_MARGIN = 52;
 const MAX_INITIAL_ZOOM = 7;
+/** Below this zoom the pins reach the map's edges, where a name would be cut off. */
+const MIN_NAME_ZOOM = 1;
 
 type LocatedCity = CatalogueCity & MapPosition;
 
@@ -69,7 +71,12 @@ export function CatalogueCityMap({ cities, onSelectCity }: CatalogueCityMapProps
       id,
       position,
       element: (
-        <CountPin name={name} count={eventCount} accessibilityLabel={label} onPress={openPin} />
+        <CountPin
+          name={camera.zoom < MIN_NAME_ZOOM ? undefined : name}
+          count={eventCount}
+          accessibilityLabel={label}
+          onPress={openPin}
+        />
       ),
     };
   }

@@ -22,9 +22,13 @@ function formatMilestone({ ordinal, artistName }: CatalogueMilestone, title: str
     : i18n.t('catalogue.milestones.artist', { ordinal, name: artistName });
 }
 
-const MAX_MILESTONE_COUNT = 2;
-
+/** Names the overall milestone and the highest one of an artist, of which a festival has many. */
 export function formatMilestones({ milestones, event }: CatalogueEntry): string {
-  const shownMilestones = milestones.slice(0, MAX_MILESTONE_COUNT);
-  return joinDetails(shownMilestones.map((milestone) => formatMilestone(milestone, event.title)));
+  const shownMilestones = [
+    milestones.find((milestone) => milestone.artistName === null),
+    milestones.find((milestone) => milestone.artistName !== null),
+  ];
+  return joinDetails(
+    shownMilestones.map((milestone) => milestone && formatMilestone(milestone, event.title)),
+  );
 }

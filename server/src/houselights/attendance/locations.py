@@ -58,5 +58,5 @@ def resolve_location(city_text: str, region_text: str = "", country_text: str = 
 
 def format_location(city: str, region: str | None, country: str) -> str:
     """Return the text that `resolve_location` reads back."""
-    parts = [part for part in (region, country and get_country_name(country)) if part]
-    return ", ".join([city, *parts])
+    qualifiers = (region if region != city else None, country and get_country_name(country))
+    return ", ".join([city, *filter(None, qualifiers)])

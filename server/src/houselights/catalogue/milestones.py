@@ -55,7 +55,7 @@ async def get_milestones(
 def _select_milestones() -> Select[Any]:
     milestones = union_all(_select_event_milestones(), _select_artist_milestones()).subquery()
     return select(milestones).order_by(
-        milestones.c.artist_name.is_not(None), milestones.c.ordinal.desc()
+        milestones.c.artist_name.is_not(None), milestones.c.ordinal.desc(), milestones.c.artist_name
     )
 
 
