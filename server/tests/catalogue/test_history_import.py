@@ -99,6 +99,18 @@ def test_accents_are_kept(member_client):
     assert (event["title"], event["venue"]["city"]) == ("Die Übergänge", "München")
 
 
+def test_unknown_time_zone_gives_way_to_that_of_the_city(member_client):
+    commit_history(member_client, "date,band,city,time zone\n2019-03-04,MØ,Tokyo,localtime")
+
+    assert list_entries(member_client)[0]["event"]["timeZone"] == "Asia/Tokyo"
+
+
+def test_midnight_from_a_spreadsheet_is_not_a_start_time(member_client, import_rows):
+    import_rows("2019-03-04 00:00:00,MØ,,Tokyo,")
+
+    assert list_entries(member_client)[0]["event"]["isStartEstimated"] is True
+
+
 def test_import_earns_no_points(member_client, import_rows, past_concert):
     import_rows("2026-06-08,Velvet Static,Astra Kulturhaus,Berlin,")
 

@@ -16,7 +16,7 @@ import {
   restartApp,
   user,
 } from '@test/renderApp';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { CatalogueEntry } from '@/api/generated';
 
@@ -32,7 +32,10 @@ async function openView(name: string) {
 
 async function typeSearch(text: string) {
   await screen.findByRole('tab', { name: 'Years' });
-  const [searchBar] = screen.container.queryAll((element) => element.type === 'RNSSearchBar');
+  const [searchBar] = screen.container.queryAll(
+    ({ type, props }) =>
+      type === 'RNSSearchBar' && props.placeholder === 'Artist, venue, city or note',
+  );
   await fireEvent(searchBar!, 'changeText', { nativeEvent: { text } });
   await advanceTime(500);
 }
@@ -177,7 +180,7 @@ it('offers Retry when the list fails to load', async () => {
 it('shows the stored entries after an offline restart', async () => {
   await openCatalogue();
   await screen.findByText('Velvet Static');
-  useFakeNetworkStore.setState({ connection: 'offline' });
+  await act(async () => useFakeNetworkStore.setState({ connection: 'offline' }));
 
   await restartApp('/catalogue');
 

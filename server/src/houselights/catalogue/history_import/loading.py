@@ -4,16 +4,16 @@ import codecs
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time
 from functools import cache
-from zoneinfo import available_timezones
 
 from pydantic import ValidationError
+from tzfpy import timezonenames
 
 from houselights.attendance.local_dates import (
     build_local_schedule,
     get_date_range,
     get_latest_local_date,
 )
-from houselights.attendance.locations import Location, resolve_location
+from houselights.attendance.locations import DEFAULT_TIME_ZONE, Location, resolve_location
 from houselights.catalogue.export import EXPORT_ADAPTER, write_csv
 from houselights.catalogue.history_import.columns import ColumnRole
 from houselights.catalogue.history_import.errors import InvalidHistoryFileError
@@ -111,5 +111,5 @@ def _remove_midnight(value: ParsedDate) -> ParsedDate:
 
 @cache
 def _list_time_zones() -> frozenset[str]:
-    # "localtime" is the server's own zone, which neither PostgreSQL nor the app can resolve.
-    return frozenset(available_timezones() - {"localtime", "Factory"})
+    # zoneinfo also accepts aliases such as US/Pacific, which some PostgreSQL builds lack.
+    return frozenset([DEFAULT_TIME_ZONE, *timezonenames()])
