@@ -6,7 +6,7 @@ test('Popular', async ({ phone }) => {
   await phone.captureScreen('popular');
 
   await phone.pressTab('Past');
-  await expect(phone.getText('Recently played')).toBeVisible();
+  await expect(phone.getText('From trending artists')).toBeVisible();
   await phone.captureScreen('popular-past');
 });
 

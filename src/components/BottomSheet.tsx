@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyOpacity, createThemedStyles, overlayColors } from '@/theme';
 
@@ -12,12 +12,28 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** A sheet that a control opens to pick a value. A sheet with its own flow is a route instead. */
-export function BottomSheet({ isOpen, onClose, children }: BottomSheetProps): ReactNode {
+function SheetFrame({ onClose, children }: Omit<BottomSheetProps, 'isOpen'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={onClose}
+        style={styles.dismissArea}
+      />
+      <View style={[styles.sheet, Platform.OS === 'ios' && { paddingBottom: insets.bottom }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A sheet that a control opens to pick a value. A sheet with its own flow is a route instead. */
+export function BottomSheet({ isOpen, onClose, children }: BottomSheetProps): ReactNode {
   return (
     <Modal
       visible={isOpen}
@@ -27,17 +43,10 @@ export function BottomSheet({ isOpen, onClose, children }: BottomSheetProps): Re
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={styles.dismissArea}
-        />
-        <View style={[styles.sheet, Platform.OS === 'ios' && { paddingBottom: insets.bottom }]}>
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      {/* The screen's insets include the tab bar, which the modal covers. */}
+      <SafeAreaProvider>
+        <SheetFrame onClose={onClose}>{children}</SheetFrame>
+      </SafeAreaProvider>
     </Modal>
   );
 }

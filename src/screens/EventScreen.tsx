@@ -68,7 +68,7 @@ function EventContent({ event, onRefresh }: EventContentProps): ReactNode {
               )}
               <ModeratorEventActions event={event} />
             </DetailHero>
-            {isPublic && <LineUp event={event} />}
+            {isPublic && event.artistCount > 0 && <LineUp event={event} />}
           </>
         }
       />

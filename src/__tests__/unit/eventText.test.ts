@@ -3,6 +3,7 @@ import { createArtist, createEvent } from '@test/fixtures/events';
 import {
   formatEventDate,
   formatEventSchedule,
+  formatEventTitle,
   formatSupportingArtists,
   isEventLive,
 } from '@/features/events/eventText';
@@ -52,6 +53,18 @@ describe('formatEventSchedule', () => {
 
   it('omits an estimated start', () => {
     expect(formatEventSchedule({ ...concert, isStartEstimated: true })).toMatch(/15 Jan 2027$/);
+  });
+});
+
+describe('formatEventTitle', () => {
+  it.each([
+    ['concert', 'Small Hours Tour', 'Velvet Static: Small Hours Tour'],
+    ['concert', 'VELVET STATIC at Astra', 'VELVET STATIC at Astra'],
+    ['festival', 'Harbour Days', 'Harbour Days'],
+  ])('formats the %s %s as %s', (type, title, expected) => {
+    expect(formatEventTitle(createEvent({ type, title, artists: [createArtist()] }))).toBe(
+      expected,
+    );
   });
 });
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { EventCard } from '@/api/generated';
 import { Artwork } from '@/components/Artwork';
 
-type EventIdentity = Pick<EventCard, 'id' | 'title' | 'artists' | 'cover'>;
+type EventIdentity = Pick<EventCard, 'id' | 'title' | 'type' | 'artists' | 'cover'>;
 
 /** The headliner's ID, so that an artist's shows share one gradient. */
 export function getEventArtworkSeed(event: EventIdentity): string {
@@ -12,6 +12,11 @@ export function getEventArtworkSeed(event: EventIdentity): string {
 
 export function EventArtwork({ event, size }: { event: EventIdentity; size?: number }): ReactNode {
   return (
-    <Artwork image={event.cover} seed={getEventArtworkSeed(event)} name={event.title} size={size} />
+    <Artwork
+      image={event.cover}
+      seed={getEventArtworkSeed(event)}
+      name={event.type === 'concert' ? (event.artists[0]?.name ?? event.title) : event.title}
+      size={size}
+    />
   );
 }

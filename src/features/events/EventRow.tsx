@@ -12,7 +12,7 @@ import { joinDetails } from '@/utils/text';
 import { useCurrentTime } from '@/utils/useCurrentTime';
 
 import { EventArtwork } from './EventArtwork';
-import { formatEventDate, formatVenue, isEventLive } from './eventText';
+import { formatEventDate, formatEventTitle, formatVenue, isEventLive } from './eventText';
 import { PhotoCount } from './PhotoCount';
 import { useEventMenu } from './useEventMenu';
 
@@ -105,7 +105,7 @@ export function EventRow({
         event.type === 'festival' && t('events.festival'),
       ])}
       overlineColor={isLive ? 'live' : 'primary'}
-      title={title ?? event.title}
+      title={title ?? formatEventTitle(event)}
       details={details ?? formatVenue(event.venue)}
       trailing={accessory?.element}
       trailingLabel={accessory?.label}

@@ -11,7 +11,7 @@ import { joinDetails } from '@/utils/text';
 import { useCurrentTime } from '@/utils/useCurrentTime';
 
 import { EventArtwork } from './EventArtwork';
-import { formatEventDate, formatVenue, isEventLive } from './eventText';
+import { formatEventDate, formatEventTitle, formatVenue, isEventLive } from './eventText';
 import { LiveBadge } from './LiveBadge';
 import { PhotoCount } from './PhotoCount';
 import { useEventMenu } from './useEventMenu';
@@ -29,7 +29,7 @@ export function FeaturedEventCard({ event }: { event: EventCard }): ReactNode {
       artwork={<EventArtwork event={event} />}
       badge={isLive && <LiveBadge />}
       overline={isLive ? undefined : formatEventDate(event, now)}
-      title={event.title}
+      title={formatEventTitle(event)}
       details={formatVenue(event.venue)}
       trailing={hasPhotos && <PhotoCount count={event.mediaCount} tintColor={overlayColors.text} />}
       accessoryLabel={joinDetails([

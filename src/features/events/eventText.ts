@@ -79,6 +79,23 @@ export function formatEventSchedule(event: EventTimes): string {
   return joinDetails([formatInstant(event.startsAt, 'weekdayDate', event.timeZone), times]);
 }
 
+/** The title, preceded by a concert's headliner if it is only a tour's name. */
+export function formatEventTitle({
+  title,
+  type,
+  artists,
+}: Pick<EventCard, 'title' | 'type' | 'artists'>): string {
+  const [headliner] = artists;
+  if (
+    type === 'festival' ||
+    !headliner ||
+    title.toLowerCase().includes(headliner.name.toLowerCase())
+  ) {
+    return title;
+  }
+  return `${headliner.name}: ${title}`;
+}
+
 export function formatVenue(venue: Pick<VenueSummary, 'name' | 'city'> | null): string {
   return joinDetails([venue?.name, venue?.city]);
 }

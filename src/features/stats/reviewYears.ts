@@ -11,9 +11,9 @@ export function listReviewYears(years: YearCount[]): number[] {
 }
 
 /** Returns the latest year with an event. Until July, an earlier year goes before the current one. */
-export function chooseReviewYear(years: YearCount[], now: number): number | undefined {
+export function chooseReviewYear(years: YearCount[], now: number): number {
   const today = new Date(now);
-  const [latestYear, previousYear] = listReviewYears(years);
+  const [latestYear = today.getFullYear(), previousYear] = listReviewYears(years);
   const hasJustStarted = latestYear === today.getFullYear() && today.getMonth() < JULY;
   return hasJustStarted ? (previousYear ?? latestYear) : latestYear;
 }

@@ -34,7 +34,7 @@ export const events = {
     upcoming: 'Upcoming',
     past: 'Past',
     upcomingHeading: 'Trending now',
-    pastHeading: 'Recently played',
+    pastHeading: 'From trending artists',
     addEvent: 'Add a missing show',
     emptyUpcomingTitle: 'No upcoming shows yet',
     emptyPastTitle: 'No past shows yet',
