@@ -54,6 +54,7 @@ export function ForgottenShowForm({ cluster, pairedShows }: ForgottenShowFormPro
       } else {
         await dismissSuggestion(context, cluster.assets);
       }
+      form.reset(form.getValues());
       allowClose();
       closeScreen();
     },
