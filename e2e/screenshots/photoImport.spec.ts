@@ -82,3 +82,13 @@ test('Import without full permission', async ({ phone }) => {
   await expect(phone.getText('No new shows found')).toBeVisible();
   await phone.captureScreen('import-limited');
 });
+
+test('Scan progress in the gallery', async ({ phone }) => {
+  await phone.setFakeState('mediaLibrary', { readDelayMs: 3000 });
+  await phone.open('/gallery');
+  await phone.pressButton('Import');
+  await phone.pressButton('Find my concerts');
+  await expect(phone.getText(/so far/)).toBeVisible();
+  await phone.pressButton('Back');
+  await phone.captureScreen('gallery-scanning');
+});

@@ -30,7 +30,6 @@ export function AssetThumbnail({ asset, style, children }: AssetThumbnailProps):
       <Image
         source={{ uri }}
         cachePolicy="memory"
-        transition={150}
         style={StyleSheet.absoluteFill}
       />
       {durationS !== null && (
