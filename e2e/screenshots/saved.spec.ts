@@ -10,7 +10,7 @@ test('Saved', async ({ phone, api }) => {
   await phone.captureScreen('saved-missed');
 
   await phone.pressButton('See all shows you missed');
-  await expect(phone.getText(/last year’s shows/)).toBeVisible();
+  await expect(phone.getText(/Past shows by artists/)).toBeVisible();
   await phone.captureScreen('missed-shows');
 });
 

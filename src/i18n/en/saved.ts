@@ -29,7 +29,7 @@ export const saved = {
   missed: {
     title: 'Shows you missed',
     seeAll: 'See all shows you missed',
-    introduction: 'The last year’s shows by artists you follow. Open one to see fans’ photos.',
+    introduction: 'Past shows by artists you follow. Open one to see fans’ photos.',
     emptyTitle: 'You haven’t missed a thing',
     emptyMessage: 'When an artist you follow plays without you, the show and its photos land here.',
   },

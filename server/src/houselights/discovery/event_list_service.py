@@ -2,12 +2,12 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.core.pagination import Page, PageRequest, build_page
@@ -21,15 +21,14 @@ from houselights.discovery.segments import (
     build_segment_order,
 )
 from houselights.discovery.viewer_queries import (
-    build_missed_filter,
+    build_unattended_filter,
     build_viewer_event_card,
     select_viewer_event_cards,
 )
 from houselights.events.models import PUBLIC_STATUSES, Event, EventArtist
 from houselights.events.queries import IS_VISIBLE_EVENT, VIEWER_ID, Viewer, build_viewer_parameters
+from houselights.favorites.models import Follow
 from houselights.favorites.queries import build_saved_filter
-
-MISSED_EVENTS_PERIOD = timedelta(days=365)
 
 
 @dataclass(frozen=True)
@@ -41,53 +40,77 @@ class EventListRequest:
     public_url: str
 
 
-# Selects the (starts_at, event_id) of every event in a list.
-KeySelector = Callable[[Segment], Select[EventKey]]
+@dataclass(frozen=True)
+class PageVariant:
+    """What changes a list's SQL. Everything else is a parameter."""
+
+    segment: Segment
+    has_viewer: bool
+    has_cursor: bool
 
 
-def select_event_keys(segment: Segment) -> Select[EventKey]:
-    return select(Event.starts_at, Event.id).where(build_segment_filter(segment, Event))
+# Selects the (starts_at, event_id) of the events in a list.
+KeySelector = Callable[[PageVariant], Select[EventKey]]
 
 
-def select_artist_event_keys(segment: Segment) -> Select[EventKey]:
-    return select(EventArtist.starts_at, EventArtist.event_id).where(
-        EventArtist.artist_id == bindparam("artist_id"),
-        EventArtist.status.in_(PUBLIC_STATUSES),
-        build_segment_filter(segment, EventArtist),
+def limit_to_page(keys: Select[EventKey], variant: PageVariant) -> Select[EventKey]:
+    starts_at, event_id = keys.selected_columns
+    if variant.has_cursor:
+        keys = keys.where(build_after_last_event_filter(variant.segment, (starts_at, event_id)))
+    return keys.order_by(*build_segment_order(variant.segment, (starts_at, event_id))).limit(
+        FETCH_LIMIT
     )
 
 
-def select_venue_event_keys(segment: Segment) -> Select[EventKey]:
-    return select_event_keys(segment).where(
+def select_event_keys(variant: PageVariant) -> Select[EventKey]:
+    return select(Event.starts_at, Event.id).where(build_segment_filter(variant.segment, Event))
+
+
+def select_lineup_keys(variant: PageVariant) -> Select[EventKey]:
+    return select(EventArtist.starts_at, EventArtist.event_id).where(
+        build_segment_filter(variant.segment, EventArtist)
+    )
+
+
+def select_artist_event_keys(variant: PageVariant) -> Select[EventKey]:
+    return select_lineup_keys(variant).where(
+        EventArtist.artist_id == bindparam("artist_id"), EventArtist.status.in_(PUBLIC_STATUSES)
+    )
+
+
+def select_venue_event_keys(variant: PageVariant) -> Select[EventKey]:
+    return select_event_keys(variant).where(
         Event.venue_id == bindparam("venue_id"), Event.status.in_(PUBLIC_STATUSES)
     )
 
 
-def select_saved_event_keys(segment: Segment) -> Select[EventKey]:
-    return select_event_keys(segment).where(build_saved_filter(VIEWER_ID), IS_VISIBLE_EVENT)
+def select_saved_event_keys(variant: PageVariant) -> Select[EventKey]:
+    return select_event_keys(variant).where(build_saved_filter(VIEWER_ID), IS_VISIBLE_EVENT)
 
 
-def select_missed_event_keys(segment: Segment) -> Select[EventKey]:
-    return select_event_keys(segment).where(
-        build_missed_filter(VIEWER_ID, NOW, since=NOW - MISSED_EVENTS_PERIOD)
+def select_missed_event_keys(variant: PageVariant) -> Select[EventKey]:
+    """Read one page per followed artist, so that the cost does not grow with the archive."""
+    artist_keys = select_lineup_keys(variant).where(
+        EventArtist.artist_id == Follow.artist_id,
+        build_unattended_filter(VIEWER_ID, NOW, EventArtist),
+    )
+    artist_page = limit_to_page(artist_keys, variant).lateral()
+    return (
+        select(artist_page.c.starts_at, artist_page.c.event_id)
+        .distinct()
+        .join_from(Follow, artist_page, true())
+        .where(Follow.user_id == VIEWER_ID)
     )
 
 
 @cache
-def select_event_page(
-    select_keys: KeySelector, segment: Segment, has_viewer: bool, has_cursor: bool
-) -> Select[Any]:
+def select_event_page(select_keys: KeySelector, variant: PageVariant) -> Select[Any]:
     """Limit the keys first, so that cards are built for one page only."""
-    keys = select_keys(segment)
-    starts_at, event_id = keys.selected_columns
-    if has_cursor:
-        keys = keys.where(build_after_last_event_filter(segment, (starts_at, event_id)))
-    keys = keys.order_by(*build_segment_order(segment, (starts_at, event_id)))
-    page_keys = keys.limit(FETCH_LIMIT).subquery()
+    page_keys = limit_to_page(select_keys(variant), variant).subquery()
     return (
-        select_viewer_event_cards(has_viewer)
+        select_viewer_event_cards(variant.has_viewer)
         .join(page_keys, page_keys.c[1] == Event.id)
-        .order_by(*build_segment_order(segment, (Event.starts_at, Event.id)))
+        .order_by(*build_segment_order(variant.segment, (Event.starts_at, Event.id)))
     )
 
 
@@ -100,10 +123,8 @@ async def fetch_event_page(
     last_key = page.decode_key(tuple[datetime, UUID])
     if last_key is not None:
         parameters["last_starts_at"], parameters["last_event_id"] = last_key
-    statement = select_event_page(
-        select_keys, request.segment, viewer is not None, last_key is not None
-    )
-    result = await db_session.execute(statement, parameters)
+    variant = PageVariant(request.segment, viewer is not None, last_key is not None)
+    result = await db_session.execute(select_event_page(select_keys, variant), parameters)
     return build_page(
         result.all(),
         page,

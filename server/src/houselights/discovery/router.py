@@ -30,6 +30,7 @@ from houselights.discovery.schemas import (
     VenueDetail,
     ViewerEventCard,
 )
+from houselights.discovery.search_event_queries import EventFilters
 from houselights.discovery.search_schemas import MAX_QUERY_LENGTH
 from houselights.events.schemas import EventCard
 
@@ -58,7 +59,6 @@ async def list_events(
     context: Context,
     db_session: DatabaseSession,
     now: CurrentTime,
-    filters: search_router.EventFiltersQuery,
     segment: Segment = Segment.UPCOMING,
     q: Annotated[InputText | None, Query(min_length=1, max_length=MAX_QUERY_LENGTH)] = None,
     lat: Latitude | None = None,
@@ -67,7 +67,8 @@ async def list_events(
 ) -> Page[EventCard]:
     """Popular: events in order of their headliner's trend score, at most two per headliner.
 
-    With `q` it answers as `/search/events`, and with `lat` and `lng` as `/nearby/events`.
+    With `q` it lists search results, and with `lat` and `lng` nearby events.
+    `/search/events` and `/nearby/events` add filters to these.
     """
     public_url = context.settings.public_url
     if lat is None and lng is None:
@@ -75,7 +76,8 @@ async def list_events(
             return await popular_service.list_popular_events(
                 db_session, segment, page, now, public_url
             )
-        return await search_service.search_events(db_session, q, filters, page, now, public_url)
+        no_filters = EventFilters(None, None, None)
+        return await search_service.search_events(db_session, q, no_filters, page, now, public_url)
     if lat is None or lng is None or q is not None:
         raise InvalidRequestError("Send lat and lng together, and without q.")
     criteria = nearby_service.NearbyCriteria(Position(lat, lng), radius_km)
@@ -157,7 +159,7 @@ async def list_missed_events(
     db_session: DatabaseSession,
     now: CurrentTime,
 ) -> Page[ViewerEventCard]:
-    """Followed artists' events of the last year that the member did not attend, latest first."""
+    """Followed artists' past events that the member did not attend, latest first."""
     request = EventListRequest(Segment.PAST, page, user, now, context.settings.public_url)
     return await event_list_service.list_missed_events(db_session, request)
 

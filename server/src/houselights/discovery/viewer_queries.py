@@ -4,11 +4,10 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, and_, exists, select
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, and_, exists, func, select
 
 from houselights.attendance.models import SelfReportedAttendance
 from houselights.checkins.models import CheckIn
-from houselights.core.schemas import MIN_TIMESTAMP
 from houselights.discovery.schemas import ViewerEventCard
 from houselights.discovery.segments import NOW
 from houselights.events.cards import build_event_card_fields, select_event_cards
@@ -18,45 +17,51 @@ from houselights.events.queries import VIEWER_ID, Viewer
 from houselights.favorites.models import Follow
 from houselights.favorites.queries import build_saved_filter
 
-UserId = UUID | SQLColumnExpression[UUID]
+Id = UUID | SQLColumnExpression[UUID]
 Time = datetime | ColumnElement[datetime]
 
 
-def select_checkin_method(user_id: UserId) -> Select[Any]:
+def select_checkin_method(user_id: Id, event_id: Id) -> Select[Any]:
     return (
         select(CheckIn.method)
-        .where(CheckIn.user_id == user_id, CheckIn.event_id == Event.id)
+        .where(CheckIn.user_id == user_id, CheckIn.event_id == event_id)
         .correlate_except(CheckIn)
     )
 
 
-def build_self_reported_filter(user_id: UserId) -> ColumnElement[bool]:
+def build_self_reported_filter(user_id: Id, event_id: Id) -> ColumnElement[bool]:
     return (
         exists()
-        .where(
-            SelfReportedAttendance.user_id == user_id, SelfReportedAttendance.event_id == Event.id
-        )
+        .where(SelfReportedAttendance.user_id == user_id)
+        .where(SelfReportedAttendance.event_id == event_id)
         .correlate_except(SelfReportedAttendance)
     )
 
 
-def build_missed_filter(
-    user_id: UserId, now: Time, since: Time = MIN_TIMESTAMP
+def build_unattended_filter(
+    user_id: Id, now: Time, table: type[Event] | type[EventArtist]
 ) -> ColumnElement[bool]:
-    """Match a followed artist's events whose window has closed without the member attending."""
-    has_followed_artist = (
-        exists()
-        .where(EventArtist.event_id == Event.id, EventArtist.starts_at.between(since, now))
+    """Match published events whose window has closed without the member attending."""
+    event_id = Event.id if table is Event else EventArtist.event_id
+    return and_(
+        table.status == EventStatus.PUBLISHED,
+        table.ends_at < now - WINDOW_MARGIN,
+        ~select_checkin_method(user_id, event_id).exists(),
+        ~build_self_reported_filter(user_id, event_id),
+    )
+
+
+def build_missed_filter(user_id: Id, now: Time) -> ColumnElement[bool]:
+    """Match the unattended `event` rows that have a followed artist on the bill."""
+    # For EXISTS, PostgreSQL can choose to hash every event of every followed artist.
+    followed_artist_count = (
+        select(func.count())
+        .where(EventArtist.event_id == Event.id)
         .where(Follow.artist_id == EventArtist.artist_id, Follow.user_id == user_id)
         .correlate_except(EventArtist, Follow)
+        .scalar_subquery()
     )
-    return and_(
-        Event.status == EventStatus.PUBLISHED,
-        Event.ends_at < now - WINDOW_MARGIN,
-        has_followed_artist,
-        ~select_checkin_method(user_id).exists(),
-        ~build_self_reported_filter(user_id),
-    )
+    return and_(build_unattended_filter(user_id, now, Event), followed_artist_count > 0)
 
 
 def select_viewer_event_cards(has_viewer: bool) -> Select[Any]:
@@ -65,8 +70,8 @@ def select_viewer_event_cards(has_viewer: bool) -> Select[Any]:
         return select_event_cards()
     return select_event_cards().add_columns(
         build_saved_filter(VIEWER_ID).label("is_saved"),
-        select_checkin_method(VIEWER_ID).label("checkin_method"),
-        build_self_reported_filter(VIEWER_ID).label("has_self_reported_attendance"),
+        select_checkin_method(VIEWER_ID, Event.id).label("checkin_method"),
+        build_self_reported_filter(VIEWER_ID, Event.id).label("has_self_reported_attendance"),
         build_missed_filter(VIEWER_ID, NOW).label("is_missed"),
     )
 

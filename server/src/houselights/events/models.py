@@ -183,7 +183,13 @@ class EventArtist(Base):
             onupdate="CASCADE",
             ondelete="CASCADE",
         ),
-        Index("ix_event_artist_artist_id_starts_at", "artist_id", "starts_at", "event_id"),
+        Index(
+            "ix_event_artist_artist_id_starts_at",
+            "artist_id",
+            "starts_at",
+            "event_id",
+            postgresql_include=["ends_at", "status", "position"],
+        ),
         UniqueConstraint("event_id", "position"),
     )
 

@@ -157,6 +157,7 @@ def create_event_artist_table() -> None:
         "ix_event_artist_artist_id_starts_at",
         "event_artist",
         ["artist_id", "starts_at", "event_id"],
+        postgresql_include=["ends_at", "status", "position"],
     )
 
 
