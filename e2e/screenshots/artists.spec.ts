@@ -12,7 +12,7 @@ test('Artist detail', async ({ phone, api }) => {
   await expect(phone.getButton('See all fans')).toBeVisible();
   await phone.captureScreen('artist');
 
-  await phone.scrollBy(820);
+  await phone.scrollBy(600);
   await phone.captureScreen('artist-past');
 });
 

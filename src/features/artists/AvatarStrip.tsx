@@ -32,7 +32,12 @@ export function AvatarTile({ avatar, name, nameColor, caption }: AvatarTileProps
   return (
     <View style={styles.tile}>
       <View style={styles.avatar}>{avatar}</View>
-      <AppText variant="label" color={nameColor} numberOfLines={1}>
+      <AppText
+        variant="label"
+        color={nameColor}
+        align="center"
+        numberOfLines={caption === undefined ? 2 : 1}
+      >
         {name}
       </AppText>
       {caption !== undefined && (

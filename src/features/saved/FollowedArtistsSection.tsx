@@ -18,15 +18,13 @@ import {
 import { FollowPrompt } from './FollowPrompt';
 
 function ArtistTile({ artist }: { artist: FollowedArtist }): ReactNode {
-  const { t } = useTranslation();
   const router = useRouter();
-  const { id, name, picture, upcomingEventCount: count } = artist;
+  const { id, name, picture } = artist;
 
   return (
     <Touchable aria-label={name} onPress={() => router.push(`/artists/${id}`)}>
       <AvatarTile
         name={name}
-        caption={count > 0 ? t('saved.artists.upcomingCount', { count }) : undefined}
         avatar={<Artwork image={picture} seed={id} name={name} size={AVATAR_SIZE} shape="circle" />}
       />
     </Touchable>

@@ -16,8 +16,6 @@ export const saved = {
     title: 'Artists',
     screenTitle: 'Following',
     seeAll: 'See all artists you follow',
-    upcomingCount_one: '{{count, number}} show',
-    upcomingCount_other: '{{count, number}} shows',
     upcomingDetails_one: '{{count, number}} upcoming show',
     upcomingDetails_other: '{{count, number}} upcoming shows',
     fromSpotify: 'From Spotify',

@@ -76,8 +76,9 @@ async def list_events(
             return await popular_service.list_popular_events(
                 db_session, segment, page, now, public_url
             )
-        no_filters = EventFilters(None, None, None)
-        return await search_service.search_events(db_session, q, no_filters, page, now, public_url)
+        return await search_service.search_events(
+            db_session, q, EventFilters(), page, now, public_url
+        )
     if lat is None or lng is None or q is not None:
         raise InvalidRequestError("Send lat and lng together, and without q.")
     criteria = nearby_service.NearbyCriteria(Position(lat, lng), radius_km)

@@ -3,6 +3,9 @@
 Each action counts its weight, halved for every `HALF_LIFE` of its age, and nothing after
 `MAX_AGE`. Activity on an event counts for every artist on its bill. Spotify follows, unpublished
 events and suspended or deleted members do not count.
+
+A term smaller than any action ranks artists without activity by their number of published events,
+which gives a newly imported archive a useful order.
 """
 
 from datetime import datetime, timedelta
@@ -25,6 +28,7 @@ CHECKIN_WEIGHT = 3
 FOLLOW_WEIGHT = 2
 SAVE_WEIGHT = 1
 PUBLIC_MEDIA_WEIGHT = 1
+LOG_EVENT_COUNT_WEIGHT = 0.0005
 HALF_LIFE = timedelta(days=14)
 MAX_AGE = timedelta(days=90)
 
@@ -66,6 +70,9 @@ def select_trend_scores(now: datetime) -> Select[tuple[UUID, float]]:
         select_decayed_sums(
             Follow.artist_id, Follow.user_id, Follow.created_at, FOLLOW_WEIGHT, now
         ).where(Follow.source == FollowSource.MANUAL),
+        select(EventArtist.artist_id, func.ln(cast(func.count(), Double)) * LOG_EVENT_COUNT_WEIGHT)
+        .where(EventArtist.status == EventStatus.PUBLISHED)
+        .group_by(EventArtist.artist_id),
     ).subquery()
     return select(artist_scores.c.artist_id, func.sum(artist_scores.c.score)).group_by(
         artist_scores.c.artist_id
