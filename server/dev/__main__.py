@@ -40,12 +40,15 @@ def serve_api(
         str | None, typer.Option(envvar="PUBLIC_URL", help="The API's address as the app sees it.")
     ] = None,
     reset: Annotated[bool, typer.Option(help="Drop the database and its media first.")] = False,
+    log_level: Annotated[
+        str, typer.Option(envvar="LOG_LEVEL", help="INFO logs each request.")
+    ] = "WARNING",
 ) -> None:
     """Create, migrate and seed the database, then serve the API."""
     settings = create_dev_settings(
         databases.get_dev_database_url(), public_url or f"http://localhost:{port}"
     )
-    configure_logging(settings.log_level)
+    configure_logging(log_level)
     application = create_dev_application(settings)
     server = uvicorn.Server(
         uvicorn.Config(application, host=host, port=port, log_config=None, access_log=False)

@@ -9,6 +9,12 @@ import { MemberPage } from '@/features/settings/MemberPage';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
+const CONTENTS = [
+  { key: 'catalogue', icon: 'catalogue' },
+  { key: 'media', icon: 'photos' },
+  { key: 'account', icon: 'person' },
+] as const;
+
 export function DataExportScreen(): ReactNode {
   const { t } = useTranslation();
   const { startExport, cancelExport, isDownloading, downloadedByteCount, hasFailed } =
@@ -18,21 +24,14 @@ export function DataExportScreen(): ReactNode {
   return (
     <MemberPage title={t('account.export.title')}>
       <RowGroup title={t('account.export.contents')} footnote={t('account.export.footnote')}>
-        <GroupRow
-          icon="catalogue"
-          label={t('account.export.catalogue')}
-          description={t('account.export.catalogueDescription')}
-        />
-        <GroupRow
-          icon="photos"
-          label={t('account.export.media')}
-          description={t('account.export.mediaDescription')}
-        />
-        <GroupRow
-          icon="person"
-          label={t('account.export.account')}
-          description={t('account.export.accountDescription')}
-        />
+        {CONTENTS.map(({ key, icon }) => (
+          <GroupRow
+            key={key}
+            icon={icon}
+            label={t(`account.export.${key}Title`)}
+            description={t(`account.export.${key}Description`)}
+          />
+        ))}
       </RowGroup>
       {hasFailed && <InlineMessage tone="error" message={t('account.export.failed')} />}
       <Button

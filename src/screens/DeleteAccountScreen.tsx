@@ -9,6 +9,12 @@ import { useAccountDeletion } from '@/features/account/useAccountDeletion';
 import { RequestError } from '@/features/auth/RequestError';
 import { MemberPage } from '@/features/settings/MemberPage';
 
+const CONSEQUENCES = [
+  { key: 'immediate', icon: 'eyeOff' },
+  { key: 'purge', icon: 'trash' },
+  { key: 'kept', icon: 'phone' },
+] as const;
+
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
@@ -18,21 +24,14 @@ export function DeleteAccountScreen(): ReactNode {
     <MemberPage title={t('account.deletion.title')}>
       <InlineMessage tone="warning" message={t('account.deletion.warning')} />
       <RowGroup>
-        <GroupRow
-          icon="eyeOff"
-          label={t('account.deletion.immediateTitle')}
-          description={t('account.deletion.immediateDescription')}
-        />
-        <GroupRow
-          icon="trash"
-          label={t('account.deletion.purgeTitle')}
-          description={t('account.deletion.purgeDescription')}
-        />
-        <GroupRow
-          icon="phone"
-          label={t('account.deletion.keptTitle')}
-          description={t('account.deletion.keptDescription')}
-        />
+        {CONSEQUENCES.map(({ key, icon }) => (
+          <GroupRow
+            key={key}
+            icon={icon}
+            label={t(`account.deletion.${key}Title`)}
+            description={t(`account.deletion.${key}Description`)}
+          />
+        ))}
       </RowGroup>
       <RowGroup>
         <GroupRow

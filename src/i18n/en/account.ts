@@ -14,11 +14,11 @@ export const account = {
   export: {
     title: 'Export your data',
     contents: 'One ZIP file with',
-    catalogue: 'Your Catalogue',
+    catalogueTitle: 'Your Catalogue',
     catalogueDescription: 'Every show and note, as a spreadsheet (CSV) and as JSON.',
-    media: 'Your photos and videos',
+    mediaTitle: 'Your photos and videos',
     mediaDescription: 'The original files, in a folder for each show.',
-    account: 'Your account',
+    accountTitle: 'Your account',
     accountDescription: 'Your profile, followed artists and saved shows.',
     footnote:
       'The file can be large, so Wi-Fi is best. Originals can include where they were taken.',

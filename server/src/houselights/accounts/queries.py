@@ -12,7 +12,7 @@ IS_RANKED_USER = and_(IS_ACTIVE_USER, User.appears_in_rankings)
 
 
 def build_not_blocked_filter(
-    viewer_id: UUID | None, user_id_column: SQLColumnExpression[UUID]
+    viewer_id: UUID | SQLColumnExpression[UUID] | None, user_id_column: SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Exclude the rows of members whom the viewer has blocked. A guest has blocked nobody."""
     if viewer_id is None:
