@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services';
@@ -10,6 +11,7 @@ import { useServices } from '@/services';
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();
+  const [isClosing, setIsClosing] = useState(false);
 
   async function confirmDiscard(repeatNavigation: () => void): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -20,9 +22,18 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
       isDestructive: true,
     });
     if (isConfirmed) {
+      setIsClosing(true);
       repeatNavigation();
     }
   }
 
-  return usePreventRemove(hasUnsavedChanges, ({ repeat }) => void confirmDiscard(repeat));
+  const disablePrevention = usePreventRemove(
+    hasUnsavedChanges && !isClosing,
+    ({ repeat }) => void confirmDiscard(repeat),
+  );
+
+  return () => {
+    setIsClosing(true);
+    disablePrevention();
+  };
 }
