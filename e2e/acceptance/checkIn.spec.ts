@@ -67,8 +67,13 @@ test('11. an offline check-in is queued, and recorded after reconnecting', async
   expect(await fetchProfile()).toMatchObject({ points: 10, checkinCount: 1 });
 });
 
-test('another member’s check-in updates the open event live', async ({ api, phone }) => {
+test('another member’s check-in updates the open event live', async ({ api, phone, page }) => {
+  const frames: string[] = [];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload))),
+  );
   const { event } = await openLiveEvent(api, phone, 0);
+  await expect.poll(() => frames.join()).toContain('"subscribed"');
   const account = await api.createMember();
 
   await api.send('POST', `/events/${event.id}/checkin`, {

@@ -49,6 +49,15 @@ it('shows the points and the rank for the headliner', async () => {
   expect(screen.getByText('You’re #12 among fans of Velvet Static')).toBeOnTheScreen();
 });
 
+it('opens Share media from Add photos', async () => {
+  await openEvent();
+  await pressButton('Check in');
+
+  await pressButton('Add photos');
+
+  expect(screen).toHavePathnameWithParams('/share-media?eventId=event-1');
+});
+
 it('says that points wait for approval at a pending event', async () => {
   fakeApi.respond(CHECK_IN_ROUTE, createCheckInResponse({ pointsEarned: 0, headliner: null }));
   await openEvent({ status: 'pending' });
