@@ -1,10 +1,11 @@
+import { screen } from 'expo-router/testing-library';
+
 import { DEFAULT_POSITION, useFakeLocationStore } from '@dev/services/fakeLocation';
 import { useFakeSystemStore } from '@dev/services/fakeSystem';
 import { fakeApi } from '@test/fakeApi';
 import { createCheckInResponse } from '@test/fixtures/checkins';
 import { createEvent, createViewerState } from '@test/fixtures/events';
 import { advanceTime, answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
 
 const CHECK_IN_ROUTE = 'POST /events/event-1/checkin';
 const MINUTE_MS = 60_000;

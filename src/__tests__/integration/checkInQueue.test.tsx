@@ -1,3 +1,9 @@
+import { AxiosError } from 'axios';
+import { act, screen } from 'expo-router/testing-library';
+
+import type { CheckInRequest } from '@/api/generated';
+import { useCheckInQueueStore } from '@/stores/checkInQueueStore';
+import { startSession } from '@/stores/sessionStore';
 import { useFakeLocationStore } from '@dev/services/fakeLocation';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { fakeApi, FakeHttpError } from '@test/fakeApi';
@@ -11,12 +17,6 @@ import {
   restartApp,
   user,
 } from '@test/renderApp';
-import { AxiosError } from 'axios';
-import { act, screen } from 'expo-router/testing-library';
-
-import type { CheckInRequest } from '@/api/generated';
-import { useCheckInQueueStore } from '@/stores/checkInQueueStore';
-import { startSession } from '@/stores/sessionStore';
 
 const EVENT_URL = '/events/event-1';
 const CHECK_IN_ROUTE = 'POST /events/event-1/checkin';

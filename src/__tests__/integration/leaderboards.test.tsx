@@ -1,11 +1,11 @@
+import { screen } from 'expo-router/testing-library';
+
+import type { RankedArtist, ViewerStanding } from '@/api/generated';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createFanLeaderboard, createRankedFan } from '@test/fixtures/checkins';
 import { createArtist } from '@test/fixtures/events';
 import { chooseInPicker } from '@test/pickers';
 import { memberSession, pressButton, renderApp, user } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
-
-import type { RankedArtist, ViewerStanding } from '@/api/generated';
 
 const FANS_ROUTE = 'GET /leaderboards/fans';
 const FANS_URL = '/leaderboards?artistId=artist-1';

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
 import { emitServerMessage } from '@dev/services/fakeWebSocket';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { advanceTime, renderApp } from '@test/renderApp';
-import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
 
 const MEDIA_ROUTE = 'GET /events/event-1/media';
 const eventId = 'event-1';

@@ -1,3 +1,6 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+
+import { endSession } from '@/stores/sessionStore';
 import { emitTestPush, useFakePushStore } from '@dev/services/fakePush';
 import { pressFakeReminder, useFakeRemindersStore } from '@dev/services/fakeReminders';
 import { emitServerMessage, getLatestConnection } from '@dev/services/fakeWebSocket';
@@ -5,9 +8,6 @@ import { createPage, fakeApi } from '@test/fakeApi';
 import { createNotification } from '@test/fixtures/checkins';
 import { createEvent, HOUR_MS } from '@test/fixtures/events';
 import { advanceTime, memberSession, pressButton, renderApp, user } from '@test/renderApp';
-import { act, screen, waitFor } from 'expo-router/testing-library';
-
-import { endSession } from '@/stores/sessionStore';
 
 describe('push', () => {
   it('registers the session of a member', async () => {

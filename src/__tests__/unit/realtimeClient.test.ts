@@ -1,11 +1,10 @@
+import { RealtimeClient } from '@/api/realtimeClient';
 import {
   emitServerMessage,
   fakeWebSocket,
   getLatestConnection,
   useFakeWebSocketStore,
 } from '@dev/services/fakeWebSocket';
-
-import { RealtimeClient } from '@/api/realtimeClient';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 

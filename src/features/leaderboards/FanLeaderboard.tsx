@@ -49,7 +49,7 @@ function FanRanking({ artistId, choices, header, onSelectArtist }: FanRankingPro
           <EmptyView
             icon="trophy"
             title={t('leaderboards.emptyFans.title')}
-            message={t('leaderboards.emptyFans.message', { name: artist?.name })}
+            message={t('leaderboards.emptyFans.message', { name: artist?.name ?? '' })}
             action={{
               label: t('leaderboards.emptyFans.action'),
               onPress: () => router.push(`/artists/${artistId}`),
