@@ -1,9 +1,10 @@
+import { act, screen } from 'expo-router/testing-library';
+
 import { emitServerMessage } from '@dev/services/fakeWebSocket';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { createGalleryItem, createPublicItem } from '@test/fixtures/media';
 import { memberSession, pressButton, renderApp, user } from '@test/renderApp';
-import { act, screen } from 'expo-router/testing-library';
 
 const event = createEvent();
 const eventUrl = `/events/${event.id}`;

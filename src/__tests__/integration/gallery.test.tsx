@@ -1,11 +1,11 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import type { GalleryItem } from '@/api/generated';
 import { useFakeMediaLibraryStore } from '@dev/services/fakeMediaLibrary';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { createGalleryItem, createMediaEvent, videoFields } from '@test/fixtures/media';
 import { answerDialog, memberSession, pressButton, renderApp, user } from '@test/renderApp';
-import { fireEvent, screen } from 'expo-router/testing-library';
-
-import type { GalleryItem } from '@/api/generated';
 
 const photo = createGalleryItem();
 const sharedPhoto = createGalleryItem({ id: 'media-2', visibility: 'public' });

@@ -1,10 +1,10 @@
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import type { GalleryItem, PublicMediaItem } from '@/api/generated';
 import { useFakeVideoPlayerStore } from '@dev/services/fakeVideoPlayer';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createGalleryItem, createPublicItem, videoFields } from '@test/fixtures/media';
 import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-
-import type { GalleryItem, PublicMediaItem } from '@/api/generated';
 
 const photo = createGalleryItem();
 const video = createGalleryItem({ id: 'video-1', ...videoFields });

@@ -10,13 +10,11 @@ const onError = jest.fn();
 const player = {
   play: jest.fn(),
   pause: jest.fn(),
-  addListener: jest.fn((_eventName: string, _listener: (payload: object) => void) => ({
-    remove() {},
-  })),
+  addListener: jest.fn().mockReturnValue({ remove() {} }),
 };
 
 function emitStatus(status: string) {
-  const [, listener] = player.addListener.mock.calls.find(([name]) => name === 'statusChange')!;
+  const [, listener] = player.addListener.mock.calls.find(([name]) => name === 'statusChange');
   listener({ status });
 }
 

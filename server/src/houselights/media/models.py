@@ -18,6 +18,8 @@ from houselights.core.models import Base, UuidPrimaryKey
 from houselights.events.models import Event, Venue
 
 IS_PUBLIC_PREDICATE = text("visibility = 'public'")
+IS_VIDEO_PREDICATE = text("kind = 'video'")
+GALLERY_ORDER = ("user_id", "event_starts_at", "event_id", "sort_time", "id")
 
 
 class MediaKind(StrEnum):
@@ -56,7 +58,9 @@ class MediaItem(Base):
         ),
         UniqueConstraint("user_id", "sha256"),
         CheckConstraint("shared_at IS NULL OR event_id IS NOT NULL", name="shared_with_event"),
-        Index("ix_media_item_gallery", "user_id", "event_starts_at", "event_id", "sort_time", "id"),
+        Index("ix_media_item_gallery", *GALLERY_ORDER),
+        Index("ix_media_item_gallery_shared", *GALLERY_ORDER, postgresql_where=IS_PUBLIC_PREDICATE),
+        Index("ix_media_item_gallery_videos", *GALLERY_ORDER, postgresql_where=IS_VIDEO_PREDICATE),
         Index("ix_media_item_event_user", "event_id", "user_id", "sort_time", "id"),
         Index(
             "ix_media_item_public_shared_at",

@@ -106,11 +106,15 @@ def create_media_item_table() -> None:
 
 
 def create_media_item_indexes() -> None:
-    op.create_index(
-        "ix_media_item_gallery",
-        "media_item",
-        ["user_id", "event_starts_at", "event_id", "sort_time", "id"],
-    )
+    gallery_order = ["user_id", "event_starts_at", "event_id", "sort_time", "id"]
+    op.create_index("ix_media_item_gallery", "media_item", gallery_order)
+    for name, predicate in (("shared", "visibility = 'public'"), ("videos", "kind = 'video'")):
+        op.create_index(
+            f"ix_media_item_gallery_{name}",
+            "media_item",
+            gallery_order,
+            postgresql_where=sa.text(predicate),
+        )
     op.create_index(
         "ix_media_item_event_user", "media_item", ["event_id", "user_id", "sort_time", "id"]
     )
