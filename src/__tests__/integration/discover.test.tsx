@@ -191,7 +191,8 @@ describe('map', () => {
 
   it('separates a cluster when it is pressed', async () => {
     const lido = createVenuePin({ id: 'venue-2', name: 'Lido', lat: 52.4992, eventCount: 1 });
-    fakeApi.respond('GET /nearby/map', { eventCount: 4, venues: [createVenuePin(), lido] });
+    const venues = [createVenuePin({ lat: 52.5 }), lido];
+    fakeApi.respond('GET /nearby/map', { eventCount: 4, venues });
     await openDiscover();
 
     await pressButton('4 shows at 2 venues');

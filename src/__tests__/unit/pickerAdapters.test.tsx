@@ -19,6 +19,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('@react-native-picker/picker', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   function MockPicker({ ref, ...props }) {
+    'use no memo';
     useImperativeHandle(ref, () => ({ focus: MockPicker.focus }));
     return createElement('NativePicker', props);
   }

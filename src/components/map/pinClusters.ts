@@ -2,8 +2,8 @@ import Supercluster from 'supercluster';
 
 import { projectPosition, type MapCamera, type MapPosition } from '@/utils/mapProjection';
 
-/** About the width of a named pin, in points. */
-const CLUSTER_RADIUS = 60;
+/** Pins that are closer than this many points form a cluster. */
+const CLUSTER_RADIUS = 56;
 const MAX_CLUSTER_ZOOM = 17;
 /** Each pin is a native view, so those further than this from the camera's centre are left out. */
 const VISIBLE_RADIUS = 600;
@@ -33,7 +33,7 @@ export function clusterPins<Item extends MapPosition>(
     })),
   );
 
-  const zoom = Math.min(Math.floor(camera.zoom), MAX_CLUSTER_ZOOM);
+  const zoom = Math.min(Math.round(camera.zoom), MAX_CLUSTER_ZOOM);
   const clusters = index.getClusters(WORLD_BOUNDS, zoom).map(({ geometry, properties }) => {
     const [lng = 0, lat = 0] = geometry.coordinates;
     if (!('cluster_id' in properties)) {

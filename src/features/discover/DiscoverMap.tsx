@@ -8,11 +8,14 @@ import { CountPin } from '@/components/map/CountPin';
 import { clusterPins, type PinCluster } from '@/components/map/pinClusters';
 import type { MapMarker } from '@/services/map';
 import { createThemedStyles, overlayColors, roundedCorners, spacing } from '@/theme';
-import { fitCircle, type MapCamera, type MapPosition } from '@/utils/mapProjection';
+import { fitCircle, projectPosition, type MapCamera, type MapPosition } from '@/utils/mapProjection';
 
 import { countEvents } from './useNearbyEvents';
 
 const MIN_CIRCLE_DIAMETER = 120;
+const MAX_DEFAULT_ZOOM = 13;
+/** The share of the venues that the opening view shows. The rest would pull it far out. */
+const VISIBLE_VENUE_FRACTION = 0.9;
 
 interface DiscoverMapProps {
   origin: MapPosition;
@@ -26,6 +29,19 @@ interface DiscoverMapProps {
   /** The height between the insets. */
   visibleHeight: number;
   bottomInset: number;
+}
+
+function zoomToVenues(camera: MapCamera, venues: readonly VenuePin[], diameter: number): MapCamera {
+  const distances = venues
+    .map((venue) => projectPosition(venue, camera))
+    .map(({ x, y }) => Math.hypot(x, y))
+    .sort((first, second) => first - second);
+  const distance = distances[Math.round(distances.length * VISIBLE_VENUE_FRACTION) - 1];
+  if (distance === undefined) {
+    return camera;
+  }
+  const zoom = camera.zoom + Math.log2((diameter / 2 - spacing.md) / distance);
+  return { ...camera, zoom: Math.max(camera.zoom, Math.min(MAX_DEFAULT_ZOOM, zoom)) };
 }
 
 export function DiscoverMap({
@@ -45,7 +61,13 @@ export function DiscoverMap({
   const [moved, setMoved] = useState<{ areaKey: string; camera: MapCamera } | null>(null);
   const radiusM = radiusKm * 1000;
   const diameter = Math.max(MIN_CIRCLE_DIAMETER, Math.min(width, visibleHeight) - spacing.xl);
-  const camera = moved?.areaKey === areaKey ? moved.camera : fitCircle(origin, radiusM, diameter);
+  const circleCamera = fitCircle(origin, radiusM, diameter);
+  // A city's venues are one cluster at the scale of the circle, so the map opens closer in.
+  // Picking another radius shows the whole circle.
+  const [initialRadiusKm] = useState(radiusKm);
+  const defaultCamera =
+    radiusKm === initialRadiusKm ? zoomToVenues(circleCamera, venues, diameter) : circleCamera;
+  const camera = moved?.areaKey === areaKey ? moved.camera : defaultCamera;
 
   function moveCamera(nextCamera: MapCamera): void {
     setMoved({ areaKey, camera: nextCamera });
@@ -68,7 +90,7 @@ export function DiscoverMap({
         onPress={() =>
           expansionZoom === null
             ? onSelectVenues(isSelected ? [] : items)
-            : moveCamera({ center: position, zoom: expansionZoom + 0.5 })
+            : moveCamera({ center: position, zoom: expansionZoom + 0.4 })
         }
       />
     );

@@ -18,7 +18,7 @@ export const search = {
     concert: 'Concerts',
     festival: 'Festivals',
     dateFrom: 'From',
-    dateTo: 'Until',
+    dateTo: 'To',
     dateFromTitle: 'Shows from',
     dateToTitle: 'Shows until',
     dateFromValue: 'From {{date}}',
