@@ -41,8 +41,9 @@ def test_region_narrows_the_search(guest_client, query):
     assert search_cities(guest_client, query)[0] == ("Portland", "Maine")
 
 
-def test_district_is_not_a_city(guest_client):
-    assert search_cities(guest_client, "Kreuzberg, Berlin") == []
+@pytest.mark.parametrize("query", ["Kreuzberg, Berlin", "Paris 11 Popincourt"])
+def test_district_is_not_a_city(guest_client, query):
+    assert search_cities(guest_client, query) == []
 
 
 @pytest.mark.parametrize("query", ["%", ",", "zzzzqq"])

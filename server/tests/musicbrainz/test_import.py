@@ -37,6 +37,12 @@ def test_start_time_is_local_to_the_venue(import_event):
     assert event.starts_at == datetime.fromisoformat("2015-06-13T20:30+02:00")
 
 
+def test_title_that_starts_with_a_date_names_the_headliner(import_event):
+    event = import_event(build_concert("2015‐06‐13: Zenith, München, Germany"))
+
+    assert event.title == "Velvet Static at Zenith"
+
+
 def test_missing_time_is_marked_as_estimated(import_event):
     assert import_event(build_concert()).is_start_estimated
 

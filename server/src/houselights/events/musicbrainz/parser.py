@@ -1,5 +1,6 @@
 """Turns the lines of a dump into importable events and skipped rows, with no database."""
 
+import re
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import date
@@ -11,7 +12,7 @@ from houselights.cities import service as cities_service
 from houselights.core.geo import calculate_distance_m
 from houselights.core.time_zones import find_time_zone
 from houselights.events.errors import InvalidScheduleError
-from houselights.events.models import EventStatus, EventType
+from houselights.events.models import MAX_NAME_LENGTH, EventStatus, EventType
 from houselights.events.musicbrainz.dump import DumpArtist, DumpEvent
 from houselights.events.musicbrainz.festivals import EventForest, is_in_tree
 from houselights.events.musicbrainz.records import (
@@ -28,11 +29,14 @@ from houselights.events.venue_service import VenueDraft
 CITY_AREA_TYPES = ("City", "Municipality")
 MAX_CITY_DISTANCE_M = 50_000
 VENUE_CACHE_SIZE = 50_000
+# Editors title some concerts "1984-06-10: The Stone Pony, Asbury Park", with U+2010 hyphens.
+DATED_TITLE_PATTERN = re.compile(r"\d{4}\W\d{2}\W\d{2}\b")
 
 
 @dataclass(frozen=True)
 class ParsedEvent:
     record: EventRecord
+    title: str
     type: EventType
     schedule: Schedule
     venue: VenueDraft
@@ -76,7 +80,11 @@ def parse_record(record: EventRecord) -> ParsedEvent | SkippedRow:
         )
     except InvalidScheduleError:
         return record.skip(SkipReason.INVALID_DATES)
-    return ParsedEvent(record, record.type, schedule, venue, order_lineup(record))
+    lineup = order_lineup(record)
+    title = record.title
+    if record.type is EventType.CONCERT and DATED_TITLE_PATTERN.match(title):
+        title = f"{lineup[0].name} at {venue.name}"[:MAX_NAME_LENGTH]
+    return ParsedEvent(record, title, record.type, schedule, venue, lineup)
 
 
 def is_overnight_concert(record: EventRecord, start_date: date) -> bool:

@@ -112,7 +112,7 @@ async def build_drafts(
     venue_ids = await upsert_venues(db_session, [parsed.venue for parsed in batch])
     return {
         parsed.record.id: EventDraft(
-            title=parsed.record.title,
+            title=parsed.title,
             type=parsed.type,
             schedule=parsed.schedule,
             venue_id=venue_ids[parsed.venue.musicbrainz_id],
