@@ -7,6 +7,7 @@ import { useThemeColors } from '@/theme';
 
 /** The width of a city block at a whole zoom level. It doubles until the next level. */
 const BLOCK_SIZE = 44;
+const MIN_STREET_ZOOM = 5;
 
 /** Returns a repeatable pseudo-random value from -1 to 1. */
 function getNoise(column: number, row: number): number {
@@ -79,7 +80,8 @@ function InventedStreets({ width, height, camera, getPoint }: MapBackdropProps):
 }
 
 function FakeMapView(props: MapViewProps): ReactNode {
-  return <SchematicMap {...props} Backdrop={InventedStreets} />;
+  const hasStreets = props.camera.zoom >= MIN_STREET_ZOOM;
+  return <SchematicMap {...props} Backdrop={hasStreets ? InventedStreets : undefined} />;
 }
 
 export const fakeMap: MapService = { MapView: FakeMapView };

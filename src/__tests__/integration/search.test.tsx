@@ -7,6 +7,13 @@ import { createArtist, createEvent, createVenue } from '@test/fixtures/events';
 import { chooseInPicker } from '@test/pickers';
 import { advanceTime, pressButton, renderApp, restartApp } from '@test/renderApp';
 
+// The search bar's `setText` is a command to a native view, which Jest does not have.
+jest.mock('react-native-screens/src/fabric/SearchBarNativeComponent', () => ({
+  __esModule: true,
+  default: 'RNSSearchBar',
+  Commands: { setText: jest.fn() },
+}));
+
 const url = '/search';
 const results = createSearchResults({
   artists: [createArtist({ name: 'Nirvana', disambiguation: 'US grunge band' })],

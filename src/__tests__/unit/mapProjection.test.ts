@@ -45,3 +45,14 @@ it('leaves out pins far outside the screen', () => {
 
   expect(clusters.flatMap((cluster) => cluster.items)).toEqual([berlin]);
 });
+
+it.each([
+  ['beside it', { x: 80, y: 0 }, false],
+  ['below it', { x: 0, y: 80 }, true],
+])('decides whether a name fits with another pin %s', (_title, offset, expected) => {
+  const camera = { center: berlin, zoom: 12 };
+
+  const [cluster] = clusterPins([berlin, unprojectPoint(offset, camera)], camera);
+
+  expect(cluster.hasRoomForName).toBe(expected);
+});

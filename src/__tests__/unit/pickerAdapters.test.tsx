@@ -28,9 +28,10 @@ jest.mock('@react-native-picker/picker', () => {
   return { Picker: MockPicker };
 });
 
-jest.mock('react-native-safe-area-context', () => ({
-  useSafeAreaInsets: () => ({ top: 0, right: 0, bottom: 0, left: 0 }),
-}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 const services = { optionPicker: deviceOptionPicker, dateTimePicker: deviceDateTimePicker };
 const sheetProps = { isOpen: true, title: 'Choice', onSelect: jest.fn(), onClose: jest.fn() };

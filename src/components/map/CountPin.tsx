@@ -9,7 +9,7 @@ import { formatNumber } from '@/utils/text';
 const MAX_FONT_SCALE = 1.2;
 
 interface CountPinProps {
-  /** Without a name the pin is a round cluster. */
+  /** Without a name the pin is round. */
   name?: string;
   count: number;
   accessibilityLabel: string;

@@ -7,6 +7,8 @@ const CLUSTER_RADIUS = 56;
 const MAX_CLUSTER_ZOOM = 17;
 /** Each pin is a native view, so those further than this from the camera's centre are left out. */
 const VISIBLE_RADIUS = 600;
+/** The distance between centres at which a named pin covers no other pin. */
+const NAMED_PIN_CLEARANCE = { x: 110, y: 36 };
 const WORLD_BOUNDS: GeoJSON.BBox = [-180, -90, 180, 90];
 
 export interface PinCluster<Item> {
@@ -15,6 +17,7 @@ export interface PinCluster<Item> {
   items: Item[];
   /** The zoom at which the cluster comes apart, or null if it is one item or never does. */
   expansionZoom: number | null;
+  hasRoomForName: boolean;
 }
 
 /** Groups the items that would overlap on the map. */
@@ -50,8 +53,17 @@ export function clusterPins<Item extends MapPosition>(
     };
   });
 
-  return clusters.filter(({ position }) => {
-    const { x, y } = projectPosition(position, camera);
-    return Math.hypot(x, y) <= VISIBLE_RADIUS;
-  });
+  const visibleClusters = clusters
+    .map((cluster) => ({ cluster, point: projectPosition(cluster.position, camera) }))
+    .filter(({ point }) => Math.hypot(point.x, point.y) <= VISIBLE_RADIUS);
+
+  return visibleClusters.map(({ cluster, point }) => ({
+    ...cluster,
+    hasRoomForName: visibleClusters.every(
+      (other) =>
+        other.cluster === cluster ||
+        Math.abs(other.point.x - point.x) >= NAMED_PIN_CLEARANCE.x ||
+        Math.abs(other.point.y - point.y) >= NAMED_PIN_CLEARANCE.y,
+    ),
+  }));
 }

@@ -8,7 +8,12 @@ import { CountPin } from '@/components/map/CountPin';
 import { clusterPins, type PinCluster } from '@/components/map/pinClusters';
 import type { MapMarker } from '@/services/map';
 import { createThemedStyles, overlayColors, roundedCorners, spacing } from '@/theme';
-import { fitCircle, projectPosition, type MapCamera, type MapPosition } from '@/utils/mapProjection';
+import {
+  fitCircle,
+  projectPosition,
+  type MapCamera,
+  type MapPosition,
+} from '@/utils/mapProjection';
 
 import { countEvents } from './useNearbyEvents';
 
@@ -73,13 +78,14 @@ export function DiscoverMap({
     setMoved({ areaKey, camera: nextCamera });
   }
 
-  function createMarker({ id, position, items, expansionZoom }: PinCluster<VenuePin>): MapMarker {
+  function createMarker(cluster: PinCluster<VenuePin>): MapMarker {
+    const { id, position, items, expansionZoom, hasRoomForName } = cluster;
     const name = items.length === 1 ? items[0]?.name : undefined;
     const eventCount = countEvents(items);
     const isSelected = items.every((venue) => selectedVenues.some(({ id }) => id === venue.id));
     const element = (
       <CountPin
-        name={name}
+        name={hasRoomForName ? name : undefined}
         count={eventCount}
         accessibilityLabel={
           name === undefined

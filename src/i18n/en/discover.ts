@@ -31,7 +31,7 @@ export const discover = {
   },
   empty: {
     title: 'No shows within {{radius}}',
-    message: 'Nothing is coming up here yet. Look further out, or add a show you know about.',
+    message: 'Nothing is coming up here yet.',
     favoritesTitle: 'None of your favourites within {{radius}}',
     favoritesMessage: 'Follow more artists to see their shows here.',
     showAll: 'Show all artists',
