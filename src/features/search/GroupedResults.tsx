@@ -15,7 +15,7 @@ import { EventRow } from '@/features/events/EventRow';
 import { EventFilterChips, NoFilteredEvents } from './EventFilterChips';
 import { hasEventFilters, type EventFilters, type SearchGroup } from './eventFilters';
 import { NoSearchResults } from './NoSearchResults';
-import { VenueRow } from './VenueRow';
+import { VenueListRow } from './VenueListRow';
 
 /** The best artists, events and venues for a non-empty query. */
 export function GroupedResults({ query }: { query: string }): ReactNode {
@@ -67,7 +67,7 @@ export function GroupedResults({ query }: { query: string }): ReactNode {
         ))}
         {venues.length > 0 && renderHeader('venues', results.hasMoreVenues)}
         {venues.map((venue) => (
-          <VenueRow key={venue.id} venue={venue} />
+          <VenueListRow key={venue.id} venue={venue} />
         ))}
       </View>
     );

@@ -6,7 +6,7 @@ import { searchVenuesOptions, type VenueSummary } from '@/api/generated';
 import { useScreenQuery } from '@/api/queries';
 
 import { NamePickerResults, NamePickerSheet, type NamePickerProps } from './NamePickerSheet';
-import { VenueRow } from './VenueRow';
+import { VenueListRow } from './VenueListRow';
 
 export function VenuePickerSheet(props: NamePickerProps<VenueSummary>): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ function VenueSearchList({ query, onSelect }: VenueSearchListProps): ReactNode {
     <NamePickerResults
       query={venuesQuery}
       renderItem={(venue) => (
-        <VenueRow key={venue.id} venue={venue} onPress={() => onSelect(venue)} />
+        <VenueListRow key={venue.id} venue={venue} onPress={() => onSelect(venue)} />
       )}
     />
   );

@@ -15,7 +15,7 @@ import { EventRow } from '@/features/events/EventRow';
 import { EventFilterChips, NoFilteredEvents } from './EventFilterChips';
 import { hasEventFilters, type EventFilters } from './eventFilters';
 import { NoSearchResults } from './NoSearchResults';
-import { VenueRow } from './VenueRow';
+import { VenueListRow } from './VenueListRow';
 
 const TRANSIENT = { meta: { isTransient: true } };
 
@@ -57,7 +57,7 @@ export function VenueResultList({ query }: ResultListProps): ReactNode {
       query={venuesQuery}
       items={getPageItems(venuesQuery.data)}
       getKey={(venue) => venue.id}
-      renderItem={(venue) => <VenueRow venue={venue} />}
+      renderItem={(venue) => <VenueListRow venue={venue} />}
       header={<QueryHeader query={query} />}
       emptyView={<NoSearchResults query={query} />}
     />
