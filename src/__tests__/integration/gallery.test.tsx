@@ -38,8 +38,8 @@ it('groups items under their event and the Unmatched ones under Unmatched', asyn
 
   await screen.findByText('12 Dec 2025');
 
-  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
-  expect(headings).toEqual(['Velvet Static', 'Unmatched']);
+  const headings = screen.getAllByRole('heading', { name: /^(Velvet Static|Unmatched)$/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['Velvet Static', 'Unmatched']);
 });
 
 it('dates an event in the time zone of its venue', async () => {

@@ -32,7 +32,7 @@ it('opens at the pressed tile', async () => {
   fakeApi.respond('GET /media', createPage([photo, video]));
   await renderApp({ url: '/gallery', session: memberSession });
 
-  await pressButton(/^Video/);
+  await pressButton(/^Video,/);
 
   expect(await findCurrentItem(/^Video/)).toHaveAccessibilityValue({ text: '2 of 2' });
 });
