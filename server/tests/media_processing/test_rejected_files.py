@@ -60,6 +60,16 @@ def test_truncated_video_with_a_trailing_index_is_rejected(process_content):
         process_content(content[: content.index(b"moov") - 20])
 
 
+def test_video_with_a_damaged_display_matrix_is_rejected(process_content):
+    content = bytearray(build_video())
+    # The track header's matrix starts 44 bytes after the box type.
+    matrix_offset = content.index(b"tkhd") + 44
+    content[matrix_offset : matrix_offset + 4] = bytes(4)
+
+    with pytest.raises(errors.UnreadableMediaError):
+        process_content(content)
+
+
 def test_photo_at_the_size_limit_is_accepted(process_content):
     assert process_content(build_jpeg().ljust(MAX_PHOTO_BYTES, b"\0")).kind == "photo"
 

@@ -35,7 +35,7 @@ def read_exif(image: Image.Image) -> tuple[FileMetadata, Image.Transpose | None]
         photo_tags = exif.get_ifd(IFD.Exif)
         gps_tags = exif.get_ifd(IFD.GPSInfo)
         orientation = exif.get(Base.Orientation)
-    except (SyntaxError, ValueError, OSError, struct.error):
+    except (SyntaxError, ValueError, IndexError, OSError, struct.error):
         # A damaged EXIF block does not make the picture unusable.
         return FileMetadata(), None
 

@@ -92,7 +92,12 @@ def _decode_poster(source: InputContainer, stream: VideoStream) -> DecodedPictur
     frame = next(source.decode(stream), None)
     if frame is None:
         raise UnreadableMediaError
-    image = frame.to_image().rotate(frame.rotation, expand=True)
+    try:
+        rotation = frame.rotation
+    except ValueError as error:
+        # A damaged display matrix has no angle.
+        raise UnreadableMediaError from error
+    image = frame.to_image().rotate(rotation, expand=True)
     upright_size = image.size
     return DecodedPicture(
         reduce_for_display(image), upright_size, read_video_metadata(source.metadata)
