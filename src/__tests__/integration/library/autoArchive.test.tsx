@@ -1,10 +1,12 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from 'expo-router/testing-library';
+
 import {
   addFakeAssets,
   fakeMediaLibrary,
   useFakeMediaLibraryStore,
 } from '@dev/services/fakeMediaLibrary';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
-import { focusManager } from '@tanstack/react-query';
 import { createPage, fakeApi } from '@test/fakeApi';
 import {
   arrangeImportApi,
@@ -21,7 +23,6 @@ import {
   restartApp,
   user,
 } from '@test/renderApp';
-import { act, screen } from 'expo-router/testing-library';
 
 // Without change events, only the return to the foreground can start a run.
 const mediaLibrary = { ...fakeMediaLibrary, subscribe: () => () => {} };

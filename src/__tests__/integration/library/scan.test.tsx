@@ -1,3 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from 'expo-router/testing-library';
+
 import {
   addFakeAssets,
   fakeMediaLibrary,
@@ -5,7 +8,6 @@ import {
 } from '@dev/services/fakeMediaLibrary';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { useFakeSystemStore } from '@dev/services/fakeSystem';
-import { focusManager } from '@tanstack/react-query';
 import { fakeApi } from '@test/fakeApi';
 import {
   arrangeImportApi,
@@ -24,7 +26,6 @@ import {
   restartApp,
   user,
 } from '@test/renderApp';
-import { act, screen } from 'expo-router/testing-library';
 
 const concertPhoto = createAsset('concert');
 const homePhoto = createAsset('home', {

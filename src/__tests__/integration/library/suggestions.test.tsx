@@ -1,3 +1,5 @@
+import { screen } from 'expo-router/testing-library';
+
 import { createPage, fakeApi } from '@test/fakeApi';
 import {
   arrangeImportApi,
@@ -15,7 +17,6 @@ import {
   restartApp,
   user,
 } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
 
 async function startScan() {
   await renderApp({ url: '/import', session: memberSession });

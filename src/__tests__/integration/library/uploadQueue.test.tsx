@@ -1,3 +1,6 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { expireSession, startSession } from '@/stores/sessionStore';
 import { useFakeImagePickerStore } from '@dev/services/fakeImagePicker';
 import { fakeMediaLibrary, useFakeMediaLibraryStore } from '@dev/services/fakeMediaLibrary';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
@@ -21,9 +24,7 @@ import {
   restartApp,
   user,
 } from '@test/renderApp';
-import { act, screen } from 'expo-router/testing-library';
 
-import { expireSession, startSession } from '@/stores/sessionStore';
 
 async function pickAllAssets() {
   for (const checkbox of await screen.findAllByRole('checkbox')) {

@@ -1,8 +1,7 @@
-import { createScannedAsset, HOME_POSITION, VENUE_POSITION } from '@test/fixtures/library';
-
 import { findAssetClusters } from '@/features/library/scan/assetClusters';
 import type { ScannedAsset } from '@/features/library/scan/scanIndex';
 import type { Position } from '@/utils/geo';
+import { createScannedAsset, HOME_POSITION, VENUE_POSITION } from '@test/fixtures/library';
 
 interface SeriesOptions {
   count?: number;

@@ -1,5 +1,3 @@
-import { createCandidate, createScannedAsset, VENUE_POSITION } from '@test/fixtures/library';
-
 import type { GeofenceCandidate } from '@/api/generated';
 import {
   buildGeofenceWindow,
@@ -8,6 +6,7 @@ import {
 } from '@/features/library/scan/geofenceMatcher';
 import type { ScannedAsset } from '@/features/library/scan/scanIndex';
 import { TimeWindowIndex } from '@/features/library/scan/timeWindows';
+import { createCandidate, createScannedAsset, VENUE_POSITION } from '@test/fixtures/library';
 
 const METERS_PER_DEGREE = 111_195.08;
 const { geofence } = createCandidate();

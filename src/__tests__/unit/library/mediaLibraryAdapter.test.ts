@@ -1,9 +1,9 @@
-import { createScannedAsset } from '@test/fixtures/library';
 import { File } from 'expo-file-system';
 import * as MediaLibrary from 'expo-media-library';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { deviceMediaLibrary } from '@/services/adapters/mediaLibrary';
+import { createScannedAsset } from '@test/fixtures/library';
 
 const mockQuery = {
   within: jest.fn().mockReturnThis(),

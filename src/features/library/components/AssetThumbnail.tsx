@@ -27,11 +27,7 @@ export function AssetThumbnail({ asset, style, children }: AssetThumbnailProps):
     <View aria-hidden style={[styles.frame, style]}>
       <AppIcon name={kind === 'video' ? 'video' : 'photos'} color="secondaryText" />
       {/* The library's photos stay out of the app's disk cache. */}
-      <Image
-        source={{ uri }}
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-      />
+      <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
       {durationS !== null && (
         <View style={styles.duration}>
           <AppText variant="caption" allowFontScaling={false} style={styles.durationText}>
