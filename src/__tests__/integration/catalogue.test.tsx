@@ -27,7 +27,9 @@ async function openCatalogue(entries: CatalogueEntry[] = [createCatalogueEntry()
 }
 
 async function openView(name: string) {
-  await user.press(await screen.findByRole('tab', { name }));
+  // Leaderboards is mounted too, and also has an Artists tab.
+  const tabs = await screen.findAllByRole('tab', { name });
+  await user.press(tabs.at(-1)!);
 }
 
 async function typeSearch(text: string) {
