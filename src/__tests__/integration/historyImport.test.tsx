@@ -121,6 +121,16 @@ it('confirms the import', async () => {
   expect(await screen.findByText('1 show added')).toBeOnTheScreen();
 });
 
+it('opens the Catalogue after the import', async () => {
+  fakeApi.respond(COMMIT_ROUTE, { id: 'import-1', addedEventCount: 1 });
+  await openPreview();
+  await pressButton('Add 1 show');
+
+  await pressButton('Open Catalogue');
+
+  expect(fakeApi.getRequests('GET /catalogue')).toHaveLength(1);
+});
+
 it('keeps the preview when the commit fails', async () => {
   fakeApi.reject(COMMIT_ROUTE, 429, 'rate_limited', 'Too many tries.');
   await openPreview();
