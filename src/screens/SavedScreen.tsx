@@ -39,7 +39,7 @@ function SavedLists(): ReactNode {
   if (upcomingQuery.isLoadingError) {
     return (
       <ScreenScrollView>
-        <ErrorView error={upcomingQuery.error} onRetry={refreshScreen} />
+        <ErrorView error={upcomingQuery.error} onRetry={() => void refreshScreen()} />
       </ScreenScrollView>
     );
   }

@@ -1,9 +1,10 @@
-import { createPage, fakeApi } from '@test/fakeApi';
-import { createArtist, createEvent, createViewerState } from '@test/fixtures/events';
-import { memberSession, pressButton, renderApp } from '@test/renderApp';
 import { screen } from 'expo-router/testing-library';
 
 import type { ArtistDetail, RankedFan, ViewerEventCard } from '@/api/generated';
+import { createPage, fakeApi } from '@test/fakeApi';
+import { createArtist, createEvent, createViewerState } from '@test/fixtures/events';
+import { memberSession, pressButton, renderApp } from '@test/renderApp';
+
 
 const ARTIST_URL = '/artists/artist-1';
 

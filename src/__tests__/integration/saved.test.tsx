@@ -1,10 +1,11 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import type { FollowedArtist, ViewerEventCard } from '@/api/generated';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createArtist, createEvent } from '@test/fixtures/events';
 import { advanceTime, memberSession, pressButton, renderApp, restartApp } from '@test/renderApp';
-import { act, screen } from 'expo-router/testing-library';
 
-import type { FollowedArtist, ViewerEventCard } from '@/api/generated';
 
 const followedArtist: FollowedArtist = {
   ...createArtist({ id: 'artist-2', name: 'Juno Park' }),

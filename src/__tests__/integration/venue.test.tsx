@@ -1,11 +1,12 @@
-import { fakeServices } from '@dev/services';
-import { createPage, fakeApi } from '@test/fakeApi';
-import { createEvent, createVenue } from '@test/fixtures/events';
-import { pressButton, renderApp } from '@test/renderApp';
 import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import type { VenueDetail } from '@/api/generated';
+import { fakeServices } from '@dev/services';
+import { createPage, fakeApi } from '@test/fakeApi';
+import { createEvent, createVenue } from '@test/fixtures/events';
+import { pressButton, renderApp } from '@test/renderApp';
+
 
 const VENUE_URL = '/venues/venue-1';
 const venue: VenueDetail = {
