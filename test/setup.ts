@@ -21,6 +21,13 @@ jest.mock('@legendapp/list/react-native', () => {
   return { LegendList: (props) => createElement(FlatList, { initialNumToRender: 100, ...props }) };
 });
 
+// React Native's Jest preset omits the view commands that Android's ripple calls on every press.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  default: 'View',
+  Commands: { hotspotUpdate: () => {}, setPressed: () => {} },
+}));
+
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', languageTag: 'en-GB' }],
 }));
