@@ -18,10 +18,11 @@ export const fakeSpotifyAuthorization: SpotifyAuthorizationService = {
     if (useFakeSpotifyStore.getState().consentAnswer === 'decline') {
       return null;
     }
-    const fakeSpotifyUrl = `${client.getConfig().baseURL}/dev/spotify`;
-    const redirectUri = `${fakeSpotifyUrl}/callback`;
-    const response = await client.instance.get<{ code: string }>(`${fakeSpotifyUrl}/authorize`, {
-      params: {
+    const redirectUri = `${client.getConfig().baseURL}/dev/spotify/callback`;
+    const response = await client.get<{ 200: { code: string } }, unknown, true>({
+      url: '/dev/spotify/authorize',
+      throwOnError: true,
+      query: {
         client_id: clientId,
         response_type: 'code',
         redirect_uri: redirectUri,

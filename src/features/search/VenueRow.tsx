@@ -1,1 +1,0 @@
-export { VenueListRow as VenueRow } from './VenueListRow';
