@@ -29,7 +29,9 @@ test('12. A third report hides an item from the event page and lists it for mode
   await phone.open('/moderation');
   await expect(async () => {
     await phone.scrollBy(600);
-    await expect(phone.getText(`Shared by ${owner.user.displayName}`)).toBeVisible({ timeout: 500 });
+    await expect(phone.getText(`Shared by ${owner.user.displayName}`)).toBeVisible({
+      timeout: 500,
+    });
   }).toPass();
 });
 

@@ -93,23 +93,23 @@ test('Report', async ({ api, phone }) => {
   await phone.captureScreen('report-other-reason');
 });
 
-test('Moderation queues', async ({ api, page, phone }) => {
+test('Moderation queues', async ({ api, phone }) => {
   await phone.signIn(await api.getDemoAccount(/moderator/i));
   await phone.open('/moderation');
   await expect(phone.getButton('Uphold').first()).toBeVisible();
   await phone.captureScreen('moderation-reports');
 
-  await page.getByRole('tab', { name: /^Events/ }).click();
+  await phone.pressButton(/^Events/);
   await expect(phone.getButton('Approve').first()).toBeVisible();
   await phone.captureScreen('moderation-events');
   await phone.pressButton('Reject');
   await phone.captureScreen('moderation-reject');
 });
 
-test('Moderation: duplicates', async ({ api, page, phone }) => {
+test('Moderation: duplicates', async ({ api, phone }) => {
   await phone.signIn(await api.getDemoAccount(/moderator/i));
   await phone.open('/moderation');
-  await page.getByRole('tab', { name: /^Duplicates/ }).click();
+  await phone.pressButton(/^Duplicates/);
   await expect(phone.getButton(/^Keep /).first()).toBeVisible();
   await phone.captureScreen('moderation-duplicates');
 });
@@ -151,5 +151,6 @@ test('Spotify', async ({ api, phone }) => {
   await phone.open('/settings');
   await phone.pressButton('Link Spotify');
   await expect(phone.getText(/^2 artists/)).toBeVisible();
+  await phone.scrollBy(260);
   await phone.captureScreen('settings-spotify');
 });

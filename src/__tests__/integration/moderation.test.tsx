@@ -6,7 +6,7 @@ import {
   renderAsModerator,
 } from '@test/fixtures/moderation';
 import { createUser } from '@test/fixtures/users';
-import { answerDialog, memberSession, pressButton, renderApp, user } from '@test/renderApp';
+import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
 import { typeInto } from '@test/typeInto';
 import { screen } from 'expo-router/testing-library';
 
@@ -16,7 +16,7 @@ const pendingEvent = createEvent({ id: 'pending-1', status: 'pending', title: 'J
 
 async function renderQueue(name: string) {
   await renderAsModerator('/moderation');
-  await user.press(await screen.findByRole('tab', { name }));
+  await pressButton(name);
 }
 
 function getSentBody(route: string) {

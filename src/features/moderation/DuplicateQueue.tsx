@@ -23,7 +23,6 @@ import {
   formatVenue,
 } from '@/features/events/eventText';
 import { roundedCorners, spacing } from '@/theme';
-import { joinDetails } from '@/utils/text';
 
 import { QueueCard, QueuePlaceholder, type QueueProps } from './QueueCard';
 import { useEventMerge } from './useEventMerge';
@@ -40,10 +39,10 @@ function CandidateColumn({ event, otherEvent }: CandidateColumnProps): ReactNode
   const venue = formatVenue(event.venue);
   const supportingArtists = formatSupportingArtists(event);
   const isPublished = event.status === 'published';
-  const activity = joinDetails([
+  const activity = [
     t('moderation.duplicates.checkinCount', { count: event.checkinCount }),
     t('events.photoCount', { count: event.mediaCount }),
-  ]);
+  ].join('\n');
 
   return (
     <View style={styles.column}>

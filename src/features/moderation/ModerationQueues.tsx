@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getModerationSummaryOptions } from '@/api/generated';
 import { useScreenQuery } from '@/api/queries';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { FilterChip, FilterChipRow } from '@/components/FilterChip';
 import { i18n } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -20,10 +20,10 @@ const QUEUE_COMPONENTS = {
 
 type QueueName = keyof typeof QUEUE_COMPONENTS;
 
-function createSegment(value: QueueName, count = 0): { value: QueueName; label: string } {
-  const name = i18n.t(`moderation.queues.${value}`);
+function formatQueueLabel(queueName: QueueName, count: number): string {
+  const name = i18n.t(`moderation.queues.${queueName}`);
   const total = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count;
-  return { value, label: count > 0 ? i18n.t('moderation.queueWithCount', { name, total }) : name };
+  return count > 0 ? i18n.t('moderation.queueWithCount', { name, total }) : name;
 }
 
 export function ModerationQueues(): ReactNode {
@@ -39,24 +39,29 @@ export function ModerationQueues(): ReactNode {
     void refetch();
   }
 
+  function renderChip(name: QueueName, count = 0): ReactNode {
+    return (
+      <FilterChip
+        label={formatQueueLabel(name, count)}
+        isSelected={name === queueName}
+        onPress={() => selectQueue(name)}
+      />
+    );
+  }
+
   return (
     <Queue
       header={
-        <SegmentedControl
-          segments={[
-            createSegment('reports', summary?.reportedMediaCount),
-            createSegment('events', summary?.pendingEventCount),
-            createSegment('duplicates', summary?.suggestedDuplicateCount),
-          ]}
-          value={queueName}
-          onChange={selectQueue}
-          style={styles.segments}
-        />
+        <View style={styles.chips}>
+          <FilterChipRow>
+            {renderChip('reports', summary?.reportedMediaCount)}
+            {renderChip('events', summary?.pendingEventCount)}
+            {renderChip('duplicates', summary?.suggestedDuplicateCount)}
+          </FilterChipRow>
+        </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({
-  segments: { marginHorizontal: spacing.lg, marginTop: spacing.sm, marginBottom: spacing.lg },
-});
+const styles = StyleSheet.create({ chips: { marginTop: spacing.xs, marginBottom: spacing.md } });

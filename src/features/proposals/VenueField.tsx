@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { VenuePickerSheet } from '@/features/search/VenuePickerSheet';
-import { VenueRow } from '@/features/search/VenueRow';
+import { VenueListRow } from '@/features/search/VenueListRow';
 
 import { getVenuePosition, MAX_NAME_LENGTH } from './eventFormValues';
 import { FormSection } from './FormSection';
@@ -54,7 +54,7 @@ export function VenueField({ control, correctableVenueId }: VenueFieldProps): Re
     >
       {isExisting ? (
         <RowGroup>
-          {venue && <VenueRow venue={venue} onPress={openPicker} />}
+          {venue && <VenueListRow venue={venue} onPress={openPicker} />}
           <GroupRow
             icon={venue ? 'swap' : 'pin'}
             label={t(venue ? 'proposals.venue.change' : 'proposals.venue.choose')}

@@ -17,7 +17,7 @@ export const proposals = {
     proposeTitle: 'Propose this show',
     submit: 'Send for approval',
     submitHint:
-      'You can check in and add photos straight away. Everyone else sees the show once a moderator approves it.',
+      'You can check in and add photos straight away. Other fans see the show once it’s approved.',
     invalid: 'Something above needs your attention.',
     types: { concert: 'Concert', festival: 'Festival' },
     concertTitle: 'Title (optional)',
