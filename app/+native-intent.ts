@@ -1,1 +1,1 @@
-export { resolveIncomingLink as redirectSystemPath } from '@/utils/incomingLinks';
+export { resolveIncomingLink as redirectSystemPath } from '@/features/links/incomingLinks';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
-import type { VideoPlayerProps } from '@/services/groups/playback';
+import type { VideoPlayerProps } from '@/services/videoPlayer';
 
 async function downloadVideo(url: string, headers: VideoPlayerProps['headers']): Promise<string> {
   const response = await fetch(url, { headers });

@@ -1,4 +1,4 @@
-import type { LibraryServices } from '@/services/groups/library';
+import type { Services } from '@/services';
 
 import { chooseFiles, describeFile, loadFile } from '../library/browserFiles';
 import { fakeImagePicker } from '../services/fakeImagePicker';
@@ -11,7 +11,7 @@ async function calculateSha256(file: Blob): Promise<string> {
 }
 
 /** The fakes that need a browser: real bytes for the real server, and state that outlives a reload. */
-export const previewLibraryServices: Omit<LibraryServices, 'mediaLibrary'> = {
+export const previewLibraryServices: Pick<Services, 'imagePicker' | 'recordStore' | 'uploader'> = {
   imagePicker: {
     ...fakeImagePicker,
     pickFiles: async () => Promise.all((await chooseFiles()).map(describeFile)),

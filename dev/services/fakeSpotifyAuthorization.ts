@@ -1,5 +1,5 @@
 import { client } from '@/api/generated/client.gen';
-import type { SpotifyAuthorizationService } from '@/services/groups/spotify';
+import type { SpotifyAuthorizationService } from '@/services/spotifyAuthorization';
 
 import { createFakeStore } from './createFakeStore';
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
-import type { VideoPlayerProps } from '@/services/groups/playback';
+import type { VideoPlayerProps } from '@/services/videoPlayer';
 
 import { createFakeStore } from './createFakeStore';
 

@@ -1,37 +1,50 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 
-import type { AccountServices } from './groups/account';
-import type { BrowseServices } from './groups/browse';
-import type { DocumentServices } from './groups/document';
-import type { LibraryServices } from './groups/library';
-import type { PlaybackServices } from './groups/playback';
-import type { RealtimeServices } from './groups/realtime';
-import type { SpotifyServices } from './groups/spotify';
+import type { DocumentPickerService } from './documentPicker';
+import type { FileDownloader } from './fileDownloader';
 import type { HttpTransport } from './http';
+import type { ImagePickerService } from './imagePicker';
 import type { LocationService } from './location';
+import type { MapService } from './map';
+import type { MediaLibraryService } from './mediaLibrary';
 import type { NavigationService } from './navigation';
 import type { NetworkService } from './network';
+import type { DateTimePickerProps, OptionPickerProps, PickerService } from './pickers';
+import type { PushService } from './push';
+import type { RecordStore } from './recordStore';
+import type { ReminderService } from './reminders';
+import type { SpotifyAuthorizationService } from './spotifyAuthorization';
 import type { KeyValueStorage } from './storage';
 import type { DialogService, SystemService } from './system';
+import type { UploaderService } from './uploader';
+import type { VideoPlayerProps } from './videoPlayer';
+import type { WebSocketTransport } from './webSocket';
 
 /** Everything that the app needs from the device. The entry point supplies it. */
-export interface Services
-  extends
-    AccountServices,
-    BrowseServices,
-    DocumentServices,
-    LibraryServices,
-    PlaybackServices,
-    RealtimeServices,
-    SpotifyServices {
+export interface Services {
+  dateTimePicker: PickerService<DateTimePickerProps>;
   dialogs: DialogService;
+  documentPicker: DocumentPickerService;
+  fileDownloader: FileDownloader;
   http: HttpTransport;
+  imagePicker: ImagePickerService;
   keyValueStorage: KeyValueStorage;
   location: LocationService;
+  map: MapService;
+  mediaLibrary: MediaLibraryService;
   navigation: NavigationService;
   network: NetworkService;
+  optionPicker: PickerService<OptionPickerProps>;
+  push: PushService;
+  recordStore: RecordStore;
+  reminders: ReminderService;
   secureStorage: KeyValueStorage;
+  spotifyAuthorization: SpotifyAuthorizationService;
   system: SystemService;
+  uploader: UploaderService;
+  /** Fills its parent and plays a video in a loop, with sound and the system's controls. */
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  webSocket: WebSocketTransport;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
-import type { FileDownloader } from '@/services/groups/account';
+import type { FileDownloader } from '@/services/fileDownloader';
 import { saveQueuedCheckIn, useCheckInQueueStore } from '@/stores/checkInQueueStore';
 import { getSession } from '@/stores/sessionStore';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { accountAdapters } from '@/services/adapters/groups/account';
+import { deviceFileDownloader } from '@/services/adapters/fileDownloader';
 
 const mockDirectory = { exists: true, create: jest.fn(), delete: jest.fn() };
 
@@ -27,7 +27,7 @@ it('reports progress in bytes and returns the file’s URI', async () => {
     return { uri: 'file:///cache/downloads/export.zip' } as File;
   });
 
-  const uri = await accountAdapters.fileDownloader.downloadFile(request);
+  const uri = await deviceFileDownloader.downloadFile(request);
 
   expect(uri).toBe('file:///cache/downloads/export.zip');
   expect(request.onProgress).toHaveBeenCalledWith(2048);
@@ -39,7 +39,7 @@ it('deletes a partial file when the download fails', async () => {
     return Promise.reject(new Error('disk full'));
   });
 
-  await expect(accountAdapters.fileDownloader.downloadFile(request)).rejects.toThrow('disk full');
+  await expect(deviceFileDownloader.downloadFile(request)).rejects.toThrow('disk full');
 
   expect(mockDirectory.delete).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,6 @@
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
-import { redirectSystemPath } from '@/features/spotify/redirectSystemPath';
+import { resolveIncomingLink } from '@/features/links/incomingLinks';
 import { deviceSpotifyAuthorization } from '@/services/adapters/spotifyAuthorization';
 
 const REDIRECT_URI = 'houselights://spotify-callback';
@@ -87,5 +87,5 @@ it.each([
   [`${REDIRECT_URI}?code=abc`, null],
   ['houselights://events/1', 'houselights://events/1'],
 ])('routes the deep link %s to %s', (path, expectedPath) => {
-  expect(redirectSystemPath({ path })).toBe(expectedPath);
+  expect(resolveIncomingLink({ path })).toBe(expectedPath);
 });

@@ -1,4 +1,4 @@
-import { SPOTIFY_CALLBACK_PATH } from '@/services/groups/spotify';
+import { SPOTIFY_CALLBACK_PATH } from '@/services/spotifyAuthorization';
 
 const CALLBACK_PATTERN = new RegExp(`^[^?]*/${SPOTIFY_CALLBACK_PATH}/?(\\?|$)`);
 

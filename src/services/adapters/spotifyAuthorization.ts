@@ -1,6 +1,9 @@
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 
-import { SPOTIFY_CALLBACK_PATH, type SpotifyAuthorizationService } from '@/services/groups/spotify';
+import {
+  SPOTIFY_CALLBACK_PATH,
+  type SpotifyAuthorizationService,
+} from '@/services/spotifyAuthorization';
 
 const AUTHORIZATION_ENDPOINT = 'https://accounts.spotify.com/authorize';
 const SCOPES = ['user-follow-read', 'user-top-read'];

@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { VideoPlayerProps } from '@/services/groups/playback';
+import type { VideoPlayerProps } from '@/services/videoPlayer';
 
 export function DeviceVideoPlayer({
   url,

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { AccountServices, DownloadRequest } from '@/services/groups/account';
+import type { DownloadRequest, FileDownloader } from '@/services/fileDownloader';
 
 function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');
@@ -37,6 +37,4 @@ async function downloadFile({
   }
 }
 
-export const accountAdapters: AccountServices = {
-  fileDownloader: { downloadFile, deleteDownloads },
-};
+export const deviceFileDownloader: FileDownloader = { downloadFile, deleteDownloads };

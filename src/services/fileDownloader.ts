@@ -11,7 +11,3 @@ export interface FileDownloader {
   downloadFile(request: DownloadRequest): Promise<string>;
   deleteDownloads(): void;
 }
-
-export interface AccountServices {
-  fileDownloader: FileDownloader;
-}

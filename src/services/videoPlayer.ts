@@ -1,5 +1,3 @@
-import type { ComponentType } from 'react';
-
 export interface VideoPlayerProps {
   url: string;
   /** Request headers, for a private video. */
@@ -7,9 +5,4 @@ export interface VideoPlayerProps {
   /** False pauses the video, as while another screen covers it. */
   isActive: boolean;
   onError: () => void;
-}
-
-export interface PlaybackServices {
-  /** Fills its parent and plays a video in a loop, with sound and the system's controls. */
-  VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -11,7 +11,3 @@ export interface SpotifyAuthorizationService {
   /** Opens Spotify's consent page. Resolves to null when the member closes it or declines. */
   authorize(clientId: string): Promise<SpotifyAuthorization | null>;
 }
-
-export interface SpotifyServices {
-  spotifyAuthorization: SpotifyAuthorizationService;
-}

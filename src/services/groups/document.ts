@@ -1,5 +1,0 @@
-import type { DocumentPickerService } from '@/services/documentPicker';
-
-export interface DocumentServices {
-  documentPicker: DocumentPickerService;
-}
