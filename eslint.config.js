@@ -45,7 +45,7 @@ module.exports = defineConfig(
     settings: {
       'import-x/resolver-next': [createTypeScriptImportResolver({ project: 'tsconfig.json' })],
       'import-x/extensions': ['.ts', '.tsx'],
-      'import-x/internal-regex': '^@/',
+      'import-x/internal-regex': '^@(dev|test)?/',
     },
     rules: {
       curly: 'error',
