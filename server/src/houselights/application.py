@@ -12,6 +12,7 @@ from houselights.checkins.router import router as checkins_router
 from houselights.cities.router import router as cities_router
 from houselights.context import Adapters, AppContext, DatabaseSession
 from houselights.core.body_limit import BodyLimitMiddleware
+from houselights.core.cache_control import DefaultCacheControlMiddleware
 from houselights.core.database import Database
 from houselights.core.deadlock_retry import DeadlockRetryMiddleware
 from houselights.core.error_handlers import register_error_handlers
@@ -98,6 +99,7 @@ def create_api() -> FastAPI:
     register_error_handlers(application)
     application.add_middleware(DeadlockRetryMiddleware)
     application.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    application.add_middleware(DefaultCacheControlMiddleware)
     application.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         application.include_router(router)

@@ -19,6 +19,10 @@ def test_ready_answers_ok_while_the_database_is_reachable(guest_client):
     assert guest_client.get("/ready").status_code == 200
 
 
+def test_member_data_is_not_stored_in_http_caches(member_client):
+    assert member_client.get("/me").headers["Cache-Control"] == "no-store"
+
+
 def test_unknown_path_answers_with_an_error_code(guest_client):
     response = guest_client.get("/missing")
 
