@@ -16,7 +16,7 @@ from houselights.accounts.errors import EmailUnavailableError, InvalidCodeError
 from houselights.accounts.models import SignInCode
 from houselights.adapters.email import EmailDeliveryError
 from houselights.context import AppContext
-from houselights.core.rate_limits import RateLimit, enforce_rate_limit
+from houselights.core.rate_limits import RateLimit, enforce_rate_limit, refund_rate_limit_hit
 from houselights.core.settings import Settings
 from houselights.core.templating import render_template
 
@@ -68,29 +68,37 @@ def build_code_email(settings: Settings, email: str, code: str, now: datetime) -
 
 
 async def send_code(context: AppContext, email: str, ip_address: str) -> None:
-    """E-mail a new code, whether or not the address has an account."""
+    """E-mail a new code, whether or not the address has an account.
+
+    A failed delivery keeps the previous code valid and does not count against the address.
+    """
     now = context.adapters.clock.now()
-    code = generate_code()
-    values = {
-        "code_hash": hash_code(context.settings, email, code),
-        "attempt_count": 0,
-        "expires_at": now + CODE_LIFETIME,
-    }
     async with context.database.transaction() as db_session:
         await enforce_rate_limit(db_session, CODES_PER_EMAIL_LIMIT, email, now)
-        await db_session.execute(
-            insert(SignInCode)
-            .values(email=email, **values)
-            .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
-        )
         await enforce_rate_limit(db_session, CODES_PER_IP_LIMIT, ip_address, now)
+
+    code = generate_code()
     try:
         await context.adapters.email_sender.send_message(
             build_code_email(context.settings, email, code, now)
         )
     except EmailDeliveryError as error:
         logger.error("email_delivery_failed", error=str(error))
+        async with context.database.transaction() as db_session:
+            await refund_rate_limit_hit(db_session, CODES_PER_EMAIL_LIMIT, email)
         raise EmailUnavailableError from error
+
+    values = {
+        "code_hash": hash_code(context.settings, email, code),
+        "attempt_count": 0,
+        "expires_at": now + CODE_LIFETIME,
+    }
+    async with context.database.transaction() as db_session:
+        await db_session.execute(
+            insert(SignInCode)
+            .values(email=email, **values)
+            .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
+        )
 
 
 async def check_code(context: AppContext, email: str, code: str) -> None:

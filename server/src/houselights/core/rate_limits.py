@@ -5,7 +5,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -49,6 +49,17 @@ async def enforce_rate_limit(
     if hit_count > rate_limit.max_hits:
         retry_after_s = math.ceil((expires_at - now).total_seconds())
         raise RateLimitedError(headers={"Retry-After": str(retry_after_s)})
+
+
+async def refund_rate_limit_hit(
+    db_session: AsyncSession, rate_limit: RateLimit, subject: object
+) -> None:
+    """Take back a committed hit whose request failed through no fault of `subject`."""
+    await db_session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key == rate_limit.build_key(subject))
+        .values(hit_count=RateLimitCounter.hit_count - 1)
+    )
 
 
 async def reset_rate_limit(
