@@ -24,6 +24,7 @@ from houselights.accounts.schemas import (
     PasswordSignInRequest,
     SessionResponse,
     UserResponse,
+    UserUpdate,
 )
 from houselights.checkins.errors import AlreadyCheckedInError
 from houselights.checkins.models import CheckInMethod
@@ -113,6 +114,12 @@ async def sign_in_with_password(body: PasswordSignInRequest, state: State) -> Se
 
 @router.get("/me")
 async def get_me(member: Member, state: State) -> UserResponse:
+    return state.describe_member(member)
+
+
+@router.patch("/me")
+async def update_me(body: UserUpdate, member: Member, state: State) -> UserResponse:
+    member.display_name = body.display_name or member.display_name
     return state.describe_member(member)
 
 

@@ -117,6 +117,7 @@ class StubState:
                 "assignment": Assignment.AUTOMATIC if event else None,
                 "visibility": MediaVisibility.PRIVATE,
                 "hide_reason": None,
+                "shared_at": None,
                 "url": build_file_url(media_id, MediaVariant.DISPLAY, public_url),
                 "thumbnail_url": build_file_url(media_id, MediaVariant.THUMBNAIL, public_url),
                 "original_url": build_file_url(media_id, MediaVariant.ORIGINAL, public_url),

@@ -59,7 +59,7 @@ async def run_job_if_due(job: Job, context: AppContext, lock_database: Database)
             return
         await job.run(context)
         await db_session.merge(JobRun(name=job.name, started_at=now))
-    logger.debug("job_finished", job=job.name)
+    logger.debug("job_finished", job=job.name, interval_index=current_index)
 
 
 async def poll_job(job: Job, context: AppContext, lock_database: Database) -> None:

@@ -13,6 +13,7 @@ from houselights.adapters.storage import (
     DiskStorage,
     ObjectNotFoundError,
     S3Storage,
+    StorageConnectionError,
     StorageFullError,
 )
 from houselights.adapters.storage.interface import READ_CHUNK_BYTES
@@ -155,6 +156,14 @@ async def test_full_disk_raises_and_leaves_no_partial_file(disk_storage, source_
     with pytest.raises(StorageFullError):
         await disk_storage.put_file(KEY, source_path)
     assert await list_keys(disk_storage) == []
+
+
+async def test_server_error_of_the_bucket_is_a_connection_error(s3_client, s3_storage, source_path):
+    with Stubber(s3_client) as stubber:
+        stubber.add_client_error("put_object", "SlowDown", http_status_code=503)
+
+        with pytest.raises(StorageConnectionError):
+            await s3_storage.put_file(KEY, source_path)
 
 
 async def test_full_bucket_raises(s3_client, s3_storage, source_path):

@@ -44,6 +44,7 @@ def sign_up(connect, sent_emails):
         code = parse_code_email(sent_emails[-1]).code
         session = client.post("/auth/verify", json={"email": email, "code": code, **fields}).json()
         client.headers["Authorization"] = f"Bearer {session['token']}"
+        client.patch("/me", json={"displayName": "Robin", "acceptsRules": True}).raise_for_status()
         return client
 
     return create_signed_in_client

@@ -76,14 +76,16 @@ def build_video(
     position=None,
     *,
     color=DEFAULT_COLOR,
+    size=(96, 64),
     container="mp4",
     tags=None,
     rotation=0,
     video_codec="libx264",
     audio_codec=None,
+    encoder_options=None,
     movflags="+faststart",
 ):
-    """Build a 96 x 64 video of 5 frames a second, tagged as an iPhone (MOV) or Android (MP4)."""
+    """Build a video of 5 frames a second, tagged as an iPhone (MOV) or Android (MP4)."""
     frame_rate = 5
     all_tags = build_video_tags(container, taken_at, position) | (tags or {})
     if container == "mov":
@@ -94,13 +96,15 @@ def build_video(
         path = Path(directory, f"video.{container}")
         with av.open(path, "w", container_options={"movflags": movflags}) as output:
             output.metadata.update(all_tags)
-            video_stream = output.add_stream(video_codec, rate=frame_rate, width=96, height=64)
+            video_stream = output.add_stream(
+                video_codec, rate=frame_rate, width=size[0], height=size[1], options=encoder_options
+            )
             if rotation:
                 video_stream.set_display_rotation(rotation)
             if audio_codec:
                 audio_stream = output.add_stream(audio_codec, rate=AUDIO_SAMPLE_RATE, layout="mono")
 
-            frame = av.VideoFrame.from_image(Image.new("RGB", (96, 64), color))
+            frame = av.VideoFrame.from_image(Image.new("RGB", size, color))
             for frame_index in range(round(duration_s * frame_rate)):
                 frame.pts = frame_index
                 output.mux(video_stream.encode(frame))

@@ -10,6 +10,7 @@ from houselights.media.processing import (
     DeviceMetadata,
     errors,
     process_media_file,
+    video,
 )
 from tests.factories.media_files import build_jpeg, build_video, encode_image
 
@@ -95,6 +96,13 @@ def test_photo_over_the_pixel_limit_is_rejected_from_its_header(process_content)
 
     with pytest.raises(errors.TooManyPixelsError):
         process_content(content)
+
+
+def test_video_over_the_pixel_limit_is_rejected(process_content, monkeypatch):
+    monkeypatch.setattr(video, "MAX_VIDEO_PIXEL_COUNT", 96 * 64 - 1)
+
+    with pytest.raises(errors.VideoResolutionError):
+        process_content(build_video(size=(96, 64)))
 
 
 def test_video_within_the_duration_tolerance_is_accepted(process_content):

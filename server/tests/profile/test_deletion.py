@@ -25,6 +25,12 @@ def test_shared_media_disappears_at_once(member_client, guest_client, live_conce
     assert guest_client.get(shared_item["url"]).status_code == 404
 
 
+def test_moderator_loses_access_to_the_media_at_once(member_client, moderator_client, shared_item):
+    member_client.delete("/me")
+
+    assert moderator_client.get(shared_item["url"]).status_code == 404
+
+
 @pytest.mark.usefixtures("shared_item")
 def test_event_loses_the_cover_at_once(member_client, guest_client, live_concert):
     member_client.delete("/me")
@@ -93,6 +99,26 @@ def test_web_page_deletes_a_suspended_account(delete_on_web_page, member, call_s
     delete_on_web_page(member.email)
 
     assert call_service(accounts_service.find_user_by_email, member.email) is None
+
+
+@pytest.mark.parametrize(("elapsed_days", "expected_status"), [(364, 403), (365, 200)])
+def test_suspension_outlasts_the_deletion_by_a_year(
+    delete_on_web_page,
+    member,
+    call_service,
+    clock,
+    guest_client,
+    request_code,
+    elapsed_days,
+    expected_status,
+):
+    call_service(accounts_service.suspend_user, member.id, clock.now())
+    delete_on_web_page(member.email)
+    clock.advance(days=elapsed_days)
+
+    body = {"email": member.email, "code": request_code(member.email)}
+
+    assert guest_client.post("/auth/verify", json=body).status_code == expected_status
 
 
 def test_web_page_shows_an_invalid_address_as_text(guest_client):

@@ -19,6 +19,12 @@ class AccountSuspendedError(ApiError):
     message = "This account is suspended for breaking the community rules."
 
 
+class RulesNotAcceptedError(ApiError):
+    status_code = 403
+    code = "rules_not_accepted"
+    message = "Accept the community rules first. Sign in again to see them."
+
+
 class EmailUnavailableError(ApiError):
     status_code = 503
     code = "email_unavailable"

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from houselights.accounts import codes, sessions
+from houselights.accounts import codes, sessions, suspensions
 from houselights.context import AppContext, Job
 from houselights.core import rate_limits
 
@@ -10,6 +10,7 @@ async def delete_expired_credentials(context: AppContext) -> None:
     for delete_expired_rows in (
         codes.delete_expired_codes,
         sessions.delete_expired_sessions,
+        suspensions.delete_expired_addresses,
         rate_limits.delete_expired_counters,
     ):
         async with context.database.transaction() as db_session:

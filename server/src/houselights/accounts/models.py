@@ -80,6 +80,15 @@ class SignInCode(Base):
     expires_at: Mapped[datetime]
 
 
+class SuspendedAddress(Base):
+    """The keyed hash of an address whose account was deleted during a suspension."""
+
+    __tablename__ = "suspended_address"
+
+    email_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
 class UserBlock(Base):
     __tablename__ = "user_block"
 

@@ -95,7 +95,11 @@ class UserUpdate(Schema):
     """An absent field stays as it is. A null `homeCity` clears it."""
 
     display_name: DisplayName | None = None
-    accepts_rules: bool | None = None
+    accepts_rules: bool | None = Field(
+        default=None,
+        description="Sharing, proposing and rankings need it. Accepting turns `appearsInRankings` "
+        "on, unless the same request turns it off.",
+    )
     appears_in_rankings: bool | None = None
     auto_archive: bool | None = None
     home_city: HomeCity | None = None

@@ -7,6 +7,7 @@ from sqlalchemy import Subquery, bindparam, delete, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts import sessions
+from houselights.accounts.errors import RulesNotAcceptedError
 from houselights.accounts.models import Role, SignInCode, User
 from houselights.accounts.schemas import UserUpdate, normalize_email
 from houselights.core.bulk import build_any_filter
@@ -48,6 +49,7 @@ async def create_user(
         role=role,
         created_at=now,
         rules_accepted_at=now if display_name else None,
+        appears_in_rankings=bool(display_name),
     )
     db_session.add(user)
     await db_session.flush()
@@ -81,7 +83,11 @@ async def update_user(
     if changes.display_name is not None:
         user.display_name = changes.display_name
     if changes.accepts_rules and not user.accepts_rules:
+        # The step that shows the rules also announces the rankings.
         user.rules_accepted_at = now
+        user.appears_in_rankings = True
+    if changes.appears_in_rankings and not user.accepts_rules:
+        raise RulesNotAcceptedError
     if changes.appears_in_rankings is not None:
         user.appears_in_rankings = changes.appears_in_rankings
     if changes.auto_archive is not None:
@@ -92,6 +98,12 @@ async def update_user(
         user.home_lat = city.lat if city else None
         user.home_lng = city.lng if city else None
     return user
+
+
+async def require_accepted_rules(db_session: AsyncSession, user_id: UUID) -> None:
+    """Call before a write that shows the member's content to other people."""
+    if await db_session.scalar(select(User.rules_accepted_at).where(User.id == user_id)) is None:
+        raise RulesNotAcceptedError
 
 
 async def lock_user(db_session: AsyncSession, user_id: UUID) -> None:

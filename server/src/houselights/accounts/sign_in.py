@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from houselights.accounts import codes, passwords, service, sessions
+from houselights.accounts import codes, passwords, service, sessions, suspensions
 from houselights.accounts.errors import AccountSuspendedError, InvalidCredentialsError
 from houselights.accounts.models import User
 from houselights.accounts.schemas import SessionResponse, UserResponse
@@ -37,7 +37,9 @@ async def sign_in_with_code(
         await codes.consume_code(db_session, context.settings, email, code)
         user = await service.find_user_by_email(db_session, email, lock=True)
         if user is None:
-            user = await service.create_user(db_session, email, context.adapters.clock.now())
+            now = context.adapters.clock.now()
+            await suspensions.refuse_suspended_address(db_session, context.settings, email, now)
+            user = await service.create_user(db_session, email, now)
         if password_hash is not None:
             user.password_hash = password_hash
             await sessions.revoke_all_sessions(db_session, user.id)

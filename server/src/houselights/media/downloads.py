@@ -6,7 +6,7 @@ from uuid import UUID
 
 from fastapi import Response
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, false, or_, select
+from sqlalchemy import ColumnElement, and_, false, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.models import User
@@ -38,7 +38,8 @@ def build_access_filter(viewer: Viewer | None, variant: MediaVariant) -> ColumnE
     if variant is MediaVariant.ORIGINAL:
         return is_owner
     if viewer and viewer.is_moderator:
-        return or_(is_owner, MediaItem.visibility != MediaVisibility.PRIVATE)
+        is_reviewable = MediaItem.visibility != MediaVisibility.PRIVATE
+        return or_(is_owner, and_(is_reviewable, User.deleted_at.is_(None)))
     return or_(is_owner, IS_VISIBLE_TO_GUESTS)
 
 

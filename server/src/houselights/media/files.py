@@ -4,9 +4,13 @@ from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
-from houselights.adapters.storage import Storage
+import structlog
+
+from houselights.adapters.storage import Storage, StorageConnectionError
 
 KEY_PREFIX = "media/"
+
+logger = structlog.get_logger()
 
 
 class MediaVariant(StrEnum):
@@ -31,6 +35,10 @@ def parse_storage_id(key: str) -> UUID | None:
 
 
 async def delete_files(storage: Storage, storage_ids: Iterable[UUID]) -> None:
-    for storage_id in storage_ids:
-        for variant in MediaVariant:
-            await storage.delete(build_storage_key(storage_id, variant))
+    """Delete files that no row names. During an outage, the orphan job deletes them later."""
+    try:
+        for storage_id in storage_ids:
+            for variant in MediaVariant:
+                await storage.delete(build_storage_key(storage_id, variant))
+    except StorageConnectionError as error:
+        logger.error("file_deletion_failed", error=str(error))

@@ -1,9 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, BackgroundTasks, Query
 
 from houselights.accounts.dependencies import CurrentUser
+from houselights.accounts.errors import RulesNotAcceptedError
 from houselights.context import Context, CurrentTime, DatabaseSession
 from houselights.core.errors import NotFoundError, document_errors
 from houselights.core.pagination import Page, PageQuery
@@ -11,6 +12,7 @@ from houselights.events.schemas import EventCard
 from houselights.events.service import resolve_event
 from houselights.media import gallery_queries, queries, service
 from houselights.media.errors import SHARING_ERRORS
+from houselights.media.files import delete_files
 from houselights.media.schemas import (
     GalleryCounts,
     GalleryFilter,
@@ -22,7 +24,7 @@ from houselights.media.schemas import (
 )
 
 NOT_FOUND_RESPONSES = document_errors(NotFoundError)
-UPDATE_RESPONSES = document_errors(NotFoundError, *SHARING_ERRORS)
+UPDATE_RESPONSES = document_errors(NotFoundError, RulesNotAcceptedError, *SHARING_ERRORS)
 
 router = APIRouter(prefix="/media")
 
@@ -67,9 +69,15 @@ async def update_media_items(
 
 @router.post("/batch-delete", status_code=204, responses=NOT_FOUND_RESPONSES)
 async def delete_media_items(
-    body: MediaBatchDelete, user: CurrentUser, context: Context, db_session: DatabaseSession
+    body: MediaBatchDelete,
+    user: CurrentUser,
+    context: Context,
+    db_session: DatabaseSession,
+    background_tasks: BackgroundTasks,
 ) -> None:
-    await service.delete_items(db_session, context.adapters.storage, user.id, body.ids)
+    storage_ids = await service.delete_items(db_session, user.id, body.ids)
+    # A full batch is 2,000 requests to the store, which can outlast the client's timeout.
+    background_tasks.add_task(delete_files, context.adapters.storage, storage_ids)
 
 
 @router.get("/{media_id}", responses=NOT_FOUND_RESPONSES)
@@ -98,9 +106,14 @@ async def update_media_item(
 
 @router.delete("/{media_id}", status_code=204, responses=NOT_FOUND_RESPONSES)
 async def delete_media_item(
-    media_id: UUID, user: CurrentUser, context: Context, db_session: DatabaseSession
+    media_id: UUID,
+    user: CurrentUser,
+    context: Context,
+    db_session: DatabaseSession,
+    background_tasks: BackgroundTasks,
 ) -> None:
-    await service.delete_items(db_session, context.adapters.storage, user.id, [media_id])
+    storage_ids = await service.delete_items(db_session, user.id, [media_id])
+    background_tasks.add_task(delete_files, context.adapters.storage, storage_ids)
 
 
 @router.get("/{media_id}/suggested-events", responses=NOT_FOUND_RESPONSES)

@@ -1,7 +1,5 @@
 import sys
 from datetime import timedelta
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from typing import Annotated
 from uuid import UUID
 
@@ -25,7 +23,7 @@ from houselights.media.import_schemas import (
 )
 from houselights.media.schemas import GalleryItem
 from houselights.media.upload_form import UPLOAD_REQUEST_BODY, receive_upload
-from houselights.media.upload_service import import_media_file
+from houselights.media.upload_service import create_temporary_directory, import_media_file
 
 EVENT_WINDOW_PAGE_SIZE = 500
 LOOKUP_RATE_LIMIT = RateLimit("geofence_lookup", max_hits=600, window=timedelta(hours=1))
@@ -60,8 +58,8 @@ async def upload_media(
     """Store a photo or a video privately, and match it to an event by its time and position."""
     # Release the connection that authentication used before the body is read.
     await db_session.commit()
-    with TemporaryDirectory(prefix="houselights-upload-") as upload_directory:
-        source_path = Path(upload_directory, "source")
+    with create_temporary_directory() as upload_directory:
+        source_path = upload_directory / "source"
         fields = await receive_upload(request, source_path)
         result = await import_media_file(context, user.id, source_path, fields)
     response.status_code = 201 if result.is_created else 200

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, delete, exists, func, select, true, 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from houselights.accounts.service import require_accepted_rules
 from houselights.adapters.storage import Storage
 from houselights.checkins.service import remove_media_checkin
 from houselights.core.bulk import build_any_filter
@@ -85,6 +86,7 @@ async def update_items(
         await assign_items(db_session, user_id, items, event)
     if changes.visibility == "public":
         await validate_sharing(db_session, items)
+        await require_accepted_rules(db_session, user_id)
         for item in items:
             item.shared_at = item.shared_at or now
     elif changes.visibility == "private":
@@ -148,34 +150,37 @@ async def undo_event_match(db_session: AsyncSession, user_id: UUID, event_id: UU
 
 
 async def delete_items(
-    db_session: AsyncSession, storage: Storage, user_id: UUID, media_ids: Collection[UUID]
-) -> None:
-    """Delete the items and their files. A media check-in stays."""
+    db_session: AsyncSession, user_id: UUID, media_ids: Collection[UUID]
+) -> list[UUID]:
+    """Delete the rows and return their storage IDs. A media check-in stays.
+
+    Delete the files after the commit: a crash then leaves orphaned files, never a broken item.
+    """
     items = await lock_owned_items(db_session, user_id, media_ids)
     await db_session.execute(
         insert(DeletedChecksum).on_conflict_do_nothing(),
         [{"user_id": user_id, "sha256": item.sha256} for item in items],
     )
-    await delete_locked_items(db_session, storage, user_id, items)
+    return await delete_locked_items(db_session, user_id, items)
 
 
 async def delete_locked_items(
-    db_session: AsyncSession, storage: Storage, user_id: UUID, items: Sequence[MediaItem]
-) -> None:
+    db_session: AsyncSession, user_id: UUID, items: Sequence[MediaItem]
+) -> list[UUID]:
     shared_event_ids = collect_shared_event_ids(items)
     storage_ids = [item.storage_id for item in items]
     await db_session.execute(
         delete(MediaItem).where(build_any_filter(MediaItem.storage_id, storage_ids))
     )
     await refresh_public_totals(db_session, user_id, shared_event_ids)
-    # The rows go first: a crash then leaves files for the orphan job, never a broken item.
-    run_after_commit(db_session, lambda: delete_files(storage, storage_ids))
+    return storage_ids
 
 
 async def purge_user_items(db_session: AsyncSession, storage: Storage, user_id: UUID) -> None:
     """Delete every item of the member, and their files after the commit."""
     items = await lock_items(db_session, user_id, true())
-    await delete_locked_items(db_session, storage, user_id, items)
+    storage_ids = await delete_locked_items(db_session, user_id, items)
+    run_after_commit(db_session, lambda: delete_files(storage, storage_ids))
 
 
 async def hide_content(

@@ -2,6 +2,8 @@
 
 import asyncio
 import hashlib
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -12,7 +14,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.service import lock_user
-from houselights.adapters.storage import Storage, StorageFullError
+from houselights.adapters.storage import Storage, StorageFullError, is_disk_full_error
 from houselights.context import AppContext
 from houselights.core.errors import ApiError
 from houselights.core.geo import Position
@@ -43,6 +45,19 @@ class Upload:
 class UploadResult:
     item: GalleryItem
     is_created: bool
+
+
+@contextmanager
+def create_temporary_directory() -> Iterator[Path]:
+    """A full disk inside the block raises StorageUnavailableError, so that the client retries."""
+    try:
+        with TemporaryDirectory(prefix="houselights-upload-") as directory:
+            yield Path(directory)
+    except OSError as error:
+        if not is_disk_full_error(error):
+            raise
+        logger.error("temporary_directory_full")
+        raise StorageUnavailableError from error
 
 
 def describe_upload(user_id: UUID, source_path: Path, fields: UploadFields) -> Upload:
@@ -117,8 +132,8 @@ async def process_and_store_files(
     storage: Storage, storage_id: UUID, source_path: Path, fields: UploadFields
 ) -> ProcessedMedia:
     device_metadata = DeviceMetadata(fields.taken_at, fields.lat, fields.lng)
-    with TemporaryDirectory(prefix="houselights-renditions-") as output_directory:
-        media = await process_media_file(source_path, Path(output_directory), device_metadata)
+    with create_temporary_directory() as output_directory:
+        media = await process_media_file(source_path, output_directory, device_metadata)
         paths = {
             MediaVariant.ORIGINAL: source_path,
             MediaVariant.THUMBNAIL: media.thumbnail_path,

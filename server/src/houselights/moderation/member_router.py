@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from houselights.accounts.dependencies import CurrentUser
+from houselights.accounts.errors import RulesNotAcceptedError
 from houselights.context import Context, CurrentTime, DatabaseSession
 from houselights.core.errors import NotFoundError, RateLimitedError, document_errors
 from houselights.core.pagination import Page, PageQuery
@@ -40,7 +41,9 @@ router = APIRouter()
 @router.post(
     "/events",
     status_code=201,
-    responses=document_errors(*EVENT_REQUEST_ERRORS, EventStatusConflictError, RateLimitedError),
+    responses=document_errors(
+        *EVENT_REQUEST_ERRORS, RulesNotAcceptedError, EventStatusConflictError, RateLimitedError
+    ),
 )
 async def propose_event(
     body: ProposalRequest,

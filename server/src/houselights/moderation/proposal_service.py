@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from houselights.accounts.service import require_accepted_rules
 from houselights.attendance import service as attendance_service
 from houselights.events import service as events_service
 from houselights.events import venue_service
@@ -21,6 +22,7 @@ async def propose_event(
     db_session: AsyncSession, proposer: Viewer, request: ProposalRequest, now: datetime
 ) -> UUID:
     """Store a pending event. Its proposer's Unmatched items are matched against it at once."""
+    await require_accepted_rules(db_session, proposer.id)
     draft = await create_draft(db_session, proposer, request)
     if request.private_event_id is None:
         event_id = await events_service.create_event(

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from houselights.accounts import codes
+from houselights.accounts import codes, suspensions
 from houselights.accounts import service as accounts_service
 from houselights.accounts.models import User
 from houselights.adapters.storage import Storage
@@ -32,8 +32,13 @@ async def delete_account_with_code(context: AppContext, email: str, code: str) -
     await codes.check_code(context, email, code)
     async with context.database.transaction() as db_session:
         await codes.consume_code(db_session, context.settings, email, code)
-        if user := await accounts_service.find_user_by_email(db_session, email):
-            await delete_account(db_session, user.id, context.adapters.clock.now())
+        user = await accounts_service.find_user_by_email(db_session, email, lock=True)
+        if user is None:
+            return
+        now = context.adapters.clock.now()
+        if user.suspended_at is not None:
+            await suspensions.suspend_address(db_session, context.settings, email, now)
+        await delete_account(db_session, user.id, now)
 
 
 async def list_purgeable_user_ids(db_session: AsyncSession, now: datetime) -> list[UUID]:

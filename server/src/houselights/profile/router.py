@@ -3,6 +3,7 @@ from fastapi.responses import StreamingResponse
 
 from houselights.accounts import service as accounts_service
 from houselights.accounts.dependencies import CurrentUser
+from houselights.accounts.errors import RulesNotAcceptedError
 from houselights.accounts.schemas import UserResponse, UserUpdate
 from houselights.context import Context, CurrentTime, DatabaseSession
 from houselights.core.errors import RateLimitedError, document_errors
@@ -19,7 +20,7 @@ async def get_me(user: CurrentUser, db_session: DatabaseSession) -> UserResponse
     return UserResponse.model_validate(await accounts_service.get_user(db_session, user.id))
 
 
-@router.patch("/me")
+@router.patch("/me", responses=document_errors(RulesNotAcceptedError))
 async def update_me(
     body: UserUpdate, user: CurrentUser, db_session: DatabaseSession, now: CurrentTime
 ) -> UserResponse:

@@ -22,6 +22,10 @@ from houselights.adapters.storage.interface import (
 _LIST_BATCH_SIZE = 1000
 
 
+def is_disk_full_error(error: OSError) -> bool:
+    return error.errno in (errno.ENOSPC, errno.EDQUOT)
+
+
 class DiskStorage:
     """Stores each object as the file `root/key`."""
 
@@ -32,7 +36,7 @@ class DiskStorage:
         try:
             await asyncio.to_thread(_copy_atomically, source_path, self._get_path(key))
         except OSError as error:
-            if error.errno in (errno.ENOSPC, errno.EDQUOT):
+            if is_disk_full_error(error):
                 raise StorageFullError(key) from error
             raise
 
@@ -90,6 +94,16 @@ def _copy_atomically(source_path: Path, target_path: Path) -> None:
         temporary_path.replace(target_path)
     finally:
         temporary_path.unlink(missing_ok=True)
+    _sync_directory(target_path.parent)
+
+
+def _sync_directory(directory: Path) -> None:
+    """Without this, a power failure can undo a rename whose database row has been committed."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 async def _stream_range(path: Path, start: int, end: int) -> AsyncIterator[bytes]:

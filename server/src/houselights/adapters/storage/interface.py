@@ -21,6 +21,13 @@ class StorageFullError(Exception):
         super().__init__(f"The store has no space left for key={key!r}")
 
 
+class StorageConnectionError(ConnectionError):
+    """The store was unreachable or failed. Like every ConnectionError, it gives a 503."""
+
+    def __init__(self, key: str, cause: Exception) -> None:
+        super().__init__(f"The request to the store for key={key!r} failed: {cause}")
+
+
 @dataclass(frozen=True)
 class StoredObject:
     key: str

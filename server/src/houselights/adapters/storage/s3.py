@@ -4,12 +4,13 @@ from contextlib import closing, contextmanager
 from pathlib import Path
 from typing import TYPE_CHECKING
 
-from botocore.exceptions import ClientError
+from botocore.exceptions import BotoCoreError, ClientError
 from botocore.response import StreamingBody
 
 from houselights.adapters.storage.interface import (
     READ_CHUNK_BYTES,
     ObjectNotFoundError,
+    StorageConnectionError,
     StorageFullError,
     StoredObject,
     validate_key,
@@ -60,7 +61,8 @@ class S3Storage:
 
     async def delete(self, key: str) -> None:
         validate_key(key)
-        await asyncio.to_thread(self._client.delete_object, Bucket=self._bucket, Key=key)
+        with _translate_errors(key):
+            await asyncio.to_thread(self._client.delete_object, Bucket=self._bucket, Key=key)
 
     async def list_objects(self, prefix: str = "") -> AsyncIterator[StoredObject]:
         paginator = self._client.get_paginator("list_objects_v2")
@@ -85,7 +87,11 @@ def _translate_errors(key: str) -> Iterator[None]:
             raise ObjectNotFoundError(key) from error
         if error_code in _STORAGE_FULL_CODES:
             raise StorageFullError(key) from error
+        if error.response["ResponseMetadata"]["HTTPStatusCode"] >= 500:
+            raise StorageConnectionError(key, error) from error
         raise
+    except BotoCoreError as error:
+        raise StorageConnectionError(key, error) from error
 
 
 async def _stream_body(body: StreamingBody) -> AsyncIterator[bytes]:

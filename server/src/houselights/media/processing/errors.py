@@ -3,6 +3,7 @@ from houselights.media.processing.limits import (
     PHOTO_SIZE_MESSAGE,
     PIXEL_COUNT_MESSAGE,
     VIDEO_DURATION_MESSAGE,
+    VIDEO_RESOLUTION_MESSAGE,
     VIDEO_SIZE_MESSAGE,
 )
 
@@ -23,6 +24,10 @@ class TooManyPixelsError(ApiError):
     status_code = 422
     code = "too_many_pixels"
     message = PIXEL_COUNT_MESSAGE
+
+
+class VideoResolutionError(TooManyPixelsError):
+    message = VIDEO_RESOLUTION_MESSAGE
 
 
 class VideoTooLongError(ApiError):

@@ -1,4 +1,3 @@
-import errno
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -7,15 +6,16 @@ from av.audio.stream import AudioStream
 from av.container import InputContainer, OutputContainer
 from av.video.stream import VideoStream
 
+from houselights.adapters.storage import is_disk_full_error
 from houselights.media.processing.errors import (
-    TooManyPixelsError,
     UnreadableMediaError,
     UnsupportedMediaTypeError,
+    VideoResolutionError,
     VideoTooLongError,
 )
 from houselights.media.processing.limits import (
-    MAX_PIXEL_COUNT,
     MAX_VIDEO_DURATION_S,
+    MAX_VIDEO_PIXEL_COUNT,
     VIDEO_DURATION_TOLERANCE_S,
 )
 from houselights.media.processing.photo import DecodedPicture
@@ -46,7 +46,7 @@ def process_video(source_path: Path, output_path: Path) -> ProcessedVideo:
         with _open_video(source_path) as source:
             _remux_without_metadata(source, output_path)
     except av.FFmpegError as error:
-        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+        if isinstance(error, OSError) and is_disk_full_error(error):
             raise
         raise UnreadableMediaError from error
     return ProcessedVideo(poster, duration_s)
@@ -63,8 +63,8 @@ def _select_video_stream(source: InputContainer) -> VideoStream:
     stream = source.streams.video[0]
     if stream.cctx is None or stream.cctx.codec.canonical_name not in _PLAYABLE_VIDEO_CODECS:
         raise UnsupportedMediaTypeError
-    if stream.cctx.width * stream.cctx.height > MAX_PIXEL_COUNT:
-        raise TooManyPixelsError
+    if stream.cctx.width * stream.cctx.height > MAX_VIDEO_PIXEL_COUNT:
+        raise VideoResolutionError
     return stream
 
 

@@ -62,6 +62,11 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_table(
+        "suspended_address",
+        sa.Column("email_hash", sa.LargeBinary, primary_key=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+    )
+    op.create_table(
         "user_block",
         sa.Column(
             "blocker_id",

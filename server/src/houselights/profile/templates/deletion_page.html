@@ -10,6 +10,7 @@
   Your name, scores and shared photos leave Houselights straight away. Your photos, videos, check-ins
   and points are erased within 30 days. Shows you proposed stay, without your name. This can't be undone.
 </p>
+<p>If your account is suspended, we keep a scrambled form of your address for a year, and it can't sign up again in that time.</p>
 <form method="post">
   {% if step == "email" %}
   <label for="email">E-mail address</label>
