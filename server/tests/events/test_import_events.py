@@ -8,6 +8,7 @@ from houselights.accounts.models import User
 from houselights.cli import app
 from houselights.events.models import Artist, Event, EventArtist, EventStatus, Venue
 from houselights.notifications.models import Notification
+from tests.factories.catalogue import list_titles
 from tests.factories.events import BERLIN
 from tests.factories.media_items import build_unique_photo, post_media
 
@@ -210,3 +211,11 @@ def test_missing_column_is_named(import_csv):
 
     assert result.exit_code == 1
     assert "lacks lng" in result.output
+
+
+def test_imported_event_replaces_a_private_event(import_csv, member_client, create_private_event):
+    create_private_event(date="2025-07-12", artistNames=["Velvet Static"])
+
+    import_csv(build_csv({}))
+
+    assert list_titles(member_client) == ["Afterglow Tour"]

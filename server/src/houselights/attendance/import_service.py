@@ -4,11 +4,12 @@ from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.attendance.models import EventNote, HistoryImport
+from houselights.core.locks import acquire_advisory_lock
 
 
 async def lock_history_imports(db_session: AsyncSession, user_id: UUID) -> None:
@@ -17,8 +18,7 @@ async def lock_history_imports(db_session: AsyncSession, user_id: UUID) -> None:
     The lock is advisory because an import locks event rows later, and those precede user rows in
     the lock order.
     """
-    key = func.hashtextextended(f"history_import:{user_id}", 0)
-    await db_session.execute(select(func.pg_advisory_xact_lock(key)))
+    await acquire_advisory_lock(db_session, f"history_import:{user_id}")
 
 
 async def create_history_import(

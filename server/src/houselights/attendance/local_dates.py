@@ -1,6 +1,6 @@
 """Conversion between an event's UTC interval and the local dates that a member records."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -54,12 +54,8 @@ def build_local_schedule(
     event_type: EventType, time_zone: str, start: ParsedDate, end: ParsedDate | None
 ) -> Schedule:
     """Raises `InvalidScheduleError` if `end` is before `start` or too long after it."""
-    end_values = (None, None) if end is None else _convert_to_zone(end, time_zone)
-    return build_schedule(event_type, time_zone, *_convert_to_zone(start, time_zone), *end_values)
-
-
-def _convert_to_zone(value: ParsedDate, time_zone: str) -> tuple[date, time | None]:
-    if value.time is None or value.time.tzinfo is None:
-        return value.date, value.time
-    local_value = datetime.combine(value.date, value.time).astimezone(ZoneInfo(time_zone))
-    return local_value.date(), local_value.time()
+    start = start.convert_to_zone(time_zone)
+    if end is None:
+        return build_schedule(event_type, time_zone, start.date, start.time)
+    end = end.convert_to_zone(time_zone)
+    return build_schedule(event_type, time_zone, start.date, start.time, end.date, end.time)

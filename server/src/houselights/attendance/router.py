@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from houselights.accounts.dependencies import CurrentUser
-from houselights.attendance import private_event_router, queries, service
+from houselights.attendance import queries, service
 from houselights.attendance.errors import (
     AttendanceNotAllowedError,
     EventNotStartedError,
@@ -18,7 +18,6 @@ from houselights.events.models import Event
 from houselights.events.service import resolve_event
 
 router = APIRouter(tags=["attendance"])
-router.include_router(private_event_router.router)
 
 
 async def resolve_locked_event(

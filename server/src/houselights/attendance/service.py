@@ -90,9 +90,13 @@ async def replace_seen_artists(
     db_session: AsyncSession, user_id: UUID, event_id: UUID, artist_ids: Collection[UUID]
 ) -> None:
     """Empty `artist_ids` stand for the whole line-up."""
-    await db_session.execute(delete(SeenArtist).filter_by(user_id=user_id, event_id=event_id))
+    await delete_seen_artists(db_session, user_id, event_id)
     await insert_seen_artists(db_session, user_id, {event_id: artist_ids})
     await detach_from_imports(db_session, user_id, [event_id])
+
+
+async def delete_seen_artists(db_session: AsyncSession, user_id: UUID, event_id: UUID) -> None:
+    await db_session.execute(delete(SeenArtist).filter_by(user_id=user_id, event_id=event_id))
 
 
 async def insert_seen_artists(

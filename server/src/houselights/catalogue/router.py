@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 
 from houselights.accounts.dependencies import CurrentUser
-from houselights.catalogue import artists, cities, entries, records, summary
+from houselights.catalogue import artists, cities, entries, private_event_router, records, summary
 from houselights.catalogue.filters import CatalogueFilter, SearchQuery
 from houselights.catalogue.history_import.router import router as history_import_router
 from houselights.catalogue.schemas import (
@@ -19,6 +19,7 @@ from houselights.core.pagination import Page, PageQuery
 
 router = APIRouter(tags=["catalogue"])
 router.include_router(history_import_router)
+router.include_router(private_event_router.router)
 router.include_router(stats_router)
 
 FilterQuery = Annotated[CatalogueFilter, Depends()]

@@ -6,6 +6,7 @@ from typing import Annotated
 
 import typer
 
+from houselights.catalogue.private_event_links import link_published_events
 from houselights.commands.runner import exit_with_error, run_with_database
 from houselights.core.bulk import build_any_filter
 from houselights.core.clock import SystemClock
@@ -32,6 +33,7 @@ async def import_batches(rows: Sequence[EventRow], database: Database) -> list[S
             result = await import_service.import_rows(
                 db_session, rows[start : start + BATCH_SIZE], now
             )
+            await link_published_events(db_session, result.created_event_ids)
             await rematch_unmatched_items(db_session, result.created_event_ids, now)
             is_created = build_any_filter(Event.id, result.created_event_ids)
             await notify_nearby_followers(db_session, is_created, now)

@@ -12,6 +12,7 @@ import typer
 from rich.console import Console
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from houselights.catalogue.private_event_links import link_published_events
 from houselights.commands.runner import exit_with_error, run_with_database
 from houselights.core.bulk import build_any_filter
 from houselights.core.clock import SystemClock
@@ -42,9 +43,11 @@ class ImportTotals:
 async def update_other_domains(
     db_session: AsyncSession, result: BatchResult, now: datetime
 ) -> None:
+    changed_ids = result.created_ids + result.updated_ids
+    await link_published_events(db_session, changed_ids)
     for event_id in result.updated_ids:
         await scoring_service.recompute_event(db_session, event_id)
-    await rematch_unmatched_items(db_session, result.created_ids + result.updated_ids, now)
+    await rematch_unmatched_items(db_session, changed_ids, now)
     await refresh_artist_covers(db_session, result.headliner_ids)
     is_created = build_any_filter(Event.id, result.created_ids)
     await alerts.notify_nearby_followers(db_session, is_created, now)

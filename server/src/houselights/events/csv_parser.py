@@ -4,9 +4,8 @@ import hashlib
 import re
 import unicodedata
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import date, time
 from functools import lru_cache
-from zoneinfo import ZoneInfo
 
 from houselights.cities.countries import find_country_code
 from houselights.cities.service import find_nearest_city
@@ -76,7 +75,9 @@ def parse_event_file(
     rows_by_key: dict[str, EventRow] = {}
     skipped_rows = []
     for row in table.rows:
-        cells = {name: " ".join(row.get_cell(i).split()) for name, i in column_indexes.items()}
+        cells = {
+            name: " ".join(row.get_cell(index).split()) for name, index in column_indexes.items()
+        }
         try:
             if table.has_extra_cells(row):
                 raise RowError("has more cells than the header; quote cells that hold a separator")
@@ -177,13 +178,10 @@ def parse_local_date(
 ) -> tuple[date, time | None]:
     """Return the date and time at the venue. A time with a UTC offset is converted."""
     try:
-        parsed = parse_date(cells[column_name], date_order)
+        parsed = parse_date(cells[column_name], date_order).convert_to_zone(time_zone)
     except DateError as error:
         raise RowError(f"{column_name}: {error}") from error
-    if parsed.time is None or parsed.time.tzinfo is None:
-        return parsed.date, parsed.time
-    local_time = datetime.combine(parsed.date, parsed.time).astimezone(ZoneInfo(time_zone))
-    return local_time.date(), local_time.time()
+    return parsed.date, parsed.time
 
 
 def parse_schedule(

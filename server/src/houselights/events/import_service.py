@@ -7,10 +7,11 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.core.bulk import build_any_filter
+from houselights.core.locks import acquire_advisory_lock
 from houselights.core.query_plans import reuse_query_plans
 from houselights.events.artist_service import find_or_create_artists
 from houselights.events.csv_parser import EventRow
@@ -30,9 +31,7 @@ class ImportResult:
 
 async def lock_imports(db_session: AsyncSession) -> None:
     """Serialise imports until the commit, or each would create the same artists and venues."""
-    await db_session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended("import-events", 0)))
-    )
+    await acquire_advisory_lock(db_session, "import-events")
 
 
 def is_same_start(schedule: Schedule, starts_at: datetime, is_estimated: bool) -> bool:

@@ -4,14 +4,17 @@ import codecs
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time
 from functools import cache
+from typing import Any
 
 from pydantic import ValidationError
+from sqlalchemy import Row
 from tzfpy import timezonenames
 
 from houselights.attendance.local_dates import (
     build_local_schedule,
     get_date_range,
     get_latest_local_date,
+    get_local_bounds,
 )
 from houselights.attendance.locations import DEFAULT_TIME_ZONE, Location, resolve_location
 from houselights.catalogue.export import EXPORT_ADAPTER, write_csv
@@ -19,6 +22,7 @@ from houselights.catalogue.history_import.columns import ColumnRole
 from houselights.catalogue.history_import.errors import InvalidHistoryFileError
 from houselights.catalogue.history_import.parser import History, SkippedRow, parse_history
 from houselights.catalogue.history_import.rows import HistoryEvent
+from houselights.catalogue.records import split_acts
 from houselights.core.tabular.dates import DateOrder, ParsedDate
 from houselights.core.tabular.reader import TableError
 from houselights.core.text import normalize_name
@@ -101,6 +105,29 @@ def _resolve_event(event: HistoryEvent) -> ResolvedEvent:
         date=get_date_range(schedule)[0],
         artist_search_names=[normalize_name(name) for name in event.artist_names],
     )
+
+
+def build_resolved_event(record: Row[Any]) -> ResolvedEvent:
+    """Describe a row of `select_event_records` as a file would, so that it can be matched."""
+    start, end = get_local_bounds(record)
+    seen_artists, unseen_artists = split_acts(record)
+    event = HistoryEvent(
+        row_number=0,
+        start=start,
+        end=end,
+        artist_names=[artist.name for artist in seen_artists],
+        unseen_artist_names=[artist.name for artist in unseen_artists],
+        title=record.title,
+        is_festival=record.type is EventType.FESTIVAL,
+        venue_name=record.venue_name or "",
+        city=record.city or "",
+        region=record.region or "",
+        country=record.country or "",
+        time_zone=record.time_zone,
+        notes=[],
+        event_id=None,
+    )
+    return _resolve_event(event)
 
 
 def _remove_midnight(value: ParsedDate) -> ParsedDate:

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import UTC, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
@@ -6,7 +6,9 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    CompoundSelect,
     DateTime,
+    FromClause,
     Row,
     Text,
     and_,
@@ -33,6 +35,57 @@ from houselights.media.models import MediaItem
 
 # A local date lies within this distance of its noon in UTC, in every time zone.
 DATE_MARGIN = timedelta(hours=26)
+TIMESTAMP_ARRAY = ARRAY(DateTime(timezone=True))
+
+
+def _select_namesakes(keys: FromClause, status: EventStatus) -> CompoundSelect[tuple[UUID]]:
+    """Select the IDs of the events whose act or title is a key's `search_name`.
+
+    They also lie within `DATE_MARGIN` of that key's `starts_at` to `ends_at`.
+    """
+
+    def build_overlap_filter(model: type[Event | EventArtist]) -> ColumnElement[bool]:
+        return and_(
+            model.status == status,
+            model.starts_at > keys.c.starts_at - (DATE_MARGIN + MAX_EVENT_DURATION),
+            model.starts_at < keys.c.ends_at + DATE_MARGIN,
+            model.ends_at > keys.c.starts_at - DATE_MARGIN,
+        )
+
+    by_artist = (
+        select(EventArtist.event_id)
+        .join_from(keys, Artist, Artist.search_name == keys.c.search_name)
+        .join(EventArtist, EventArtist.artist_id == Artist.id)
+        .where(build_overlap_filter(EventArtist))
+    )
+    by_title = (
+        select(Event.id)
+        .join_from(keys, Event, Event.search_name == keys.c.search_name)
+        .where(build_overlap_filter(Event))
+    )
+    return union(by_artist.correlate(None), by_title.correlate(None))
+
+
+async def find_private_candidate_ids(
+    db_session: AsyncSession, event_ids: Collection[UUID]
+) -> dict[UUID, list[UUID]]:
+    """Return, by creator, the private events that can match a published one of `event_ids`."""
+    acts = (
+        select(Artist.search_name, EventArtist.starts_at, EventArtist.ends_at)
+        .join_from(EventArtist, Artist)
+        .where(build_any_filter(EventArtist.event_id, event_ids))
+    )
+    titles = select(Event.search_name, Event.starts_at, Event.ends_at).where(
+        build_any_filter(Event.id, event_ids)
+    )
+    namesake_ids = _select_namesakes(union(acts, titles).cte(), EventStatus.PRIVATE)
+    rows = await db_session.execute(
+        select(Event.created_by, func.array_agg(Event.id).label("event_ids"))
+        .where(Event.id.in_(namesake_ids))
+        .group_by(Event.created_by)
+        .order_by(Event.created_by)
+    )
+    return {row.created_by: row.event_ids for row in rows}
 
 
 async def list_public_candidates(
@@ -43,36 +96,17 @@ async def list_public_candidates(
     `lock` makes a concurrent merge or correction of them wait for the transaction.
     """
     keys = list({(name, event.date) for event in events for name in list_match_names(event)})
-    noons = [datetime.combine(date, time(12), UTC) for _, date in keys]
-    key = (
-        func.unnest(
-            literal([name for name, _ in keys], ARRAY(Text)),
-            literal(noons, ARRAY(DateTime(timezone=True))),
+    noons = literal([datetime.combine(date, time(12), UTC) for _, date in keys], TIMESTAMP_ARRAY)
+    key_table = (
+        func.unnest(literal([name for name, _ in keys], ARRAY(Text)), noons, noons)
+        .table_valued(
+            column("search_name", Text),
+            column("starts_at", DateTime(timezone=True)),
+            column("ends_at", DateTime(timezone=True)),
         )
-        .table_valued(column("name", Text), column("noon", DateTime(timezone=True)))
         .render_derived()
     )
-
-    def build_overlap_filter(model: type[Event | EventArtist]) -> ColumnElement[bool]:
-        return and_(
-            model.status == EventStatus.PUBLISHED,
-            model.starts_at > key.c.noon - (DATE_MARGIN + MAX_EVENT_DURATION),
-            model.starts_at < key.c.noon + DATE_MARGIN,
-            model.ends_at > key.c.noon - DATE_MARGIN,
-        )
-
-    by_artist = (
-        select(EventArtist.event_id)
-        .join_from(key, Artist, and_(Artist.search_name == key.c.name, Artist.is_public))
-        .join(EventArtist, EventArtist.artist_id == Artist.id)
-        .where(build_overlap_filter(EventArtist))
-    )
-    by_title = (
-        select(Event.id)
-        .join_from(key, Event, Event.search_name == key.c.name)
-        .where(build_overlap_filter(Event))
-    )
-    event_ids = set(await db_session.scalars(union(by_artist, by_title)))
+    event_ids = set(await db_session.scalars(_select_namesakes(key_table, EventStatus.PUBLISHED)))
     event_ids.update(event.source.event_id for event in events if event.source.event_id)
 
     statement = (

@@ -7,6 +7,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from enum import StrEnum
+from zoneinfo import ZoneInfo
 
 from dateutil import parser
 
@@ -50,6 +51,13 @@ class ParsedDate:
     date: date
     time: time | None
     """None if the cell has no time. Its `tzinfo` is set only if the cell has a UTC offset."""
+
+    def convert_to_zone(self, time_zone: str) -> "ParsedDate":
+        """Return the local value in `time_zone`. A value without a UTC offset is local already."""
+        if self.time is None or self.time.tzinfo is None:
+            return self
+        local_value = datetime.combine(self.date, self.time).astimezone(ZoneInfo(time_zone))
+        return ParsedDate(local_value.date(), local_value.time())
 
 
 class _FixedCenturyParserInfo(parser.parserinfo):

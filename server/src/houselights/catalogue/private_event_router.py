@@ -7,6 +7,7 @@ from houselights.accounts.dependencies import CurrentUser
 from houselights.attendance import private_event_service as service
 from houselights.attendance.errors import EventNotStartedError
 from houselights.attendance.schemas import PrivateEvent, PrivateEventRequest
+from houselights.catalogue.private_event_links import link_private_events
 from houselights.context import CurrentTime, DatabaseSession
 from houselights.core.errors import document_errors
 from houselights.core.rate_limits import RateLimit, enforce_rate_limit
@@ -24,9 +25,12 @@ router = APIRouter(prefix="/private-events")
 async def create_private_event(
     body: PrivateEventRequest, user: CurrentUser, db_session: DatabaseSession, now: CurrentTime
 ) -> PrivateEvent:
+    """If the archive has this event, the member attends that one and `id` resolves to it."""
     await enforce_rate_limit(db_session, WRITE_RATE_LIMIT, user.id, now)
     event_id = await service.create_private_event(db_session, user.id, body, now)
-    return await get_private_event(event_id, user, db_session)
+    private_event = await get_private_event(event_id, user, db_session)
+    await link_private_events(db_session, user.id, [event_id])
+    return private_event
 
 
 @router.get("/{event_id}", responses=document_errors(EventNotFoundError))
@@ -51,7 +55,9 @@ async def update_private_event(
     await enforce_rate_limit(db_session, WRITE_RATE_LIMIT, user.id, now)
     event = await service.resolve_private_event(db_session, user, event_id, lock=True)
     await service.update_private_event(db_session, user.id, event, body, now)
-    return await get_private_event(event_id, user, db_session)
+    private_event = await get_private_event(event_id, user, db_session)
+    await link_private_events(db_session, user.id, [event_id])
+    return private_event
 
 
 @router.delete("/{event_id}", status_code=204, responses=document_errors(EventNotFoundError))
