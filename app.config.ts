@@ -4,6 +4,18 @@ const BRAND_BACKGROUND = '#090B13';
 const APPLICATION_ID = 'app.houselights';
 const PHOTOS_PERMISSION =
   'Houselights looks for concert photos on your phone. Only the ones from shows are uploaded.';
+const DEVELOPMENT_API_BASE_URL = 'http://localhost:8000';
+
+/** Expo sets NODE_ENV to `production` for a release build, where both systems block cleartext. */
+function getApiBaseUrl(): string {
+  const url = process.env.API_BASE_URL || DEVELOPMENT_API_BASE_URL;
+  if (process.env.NODE_ENV === 'production' && !url.startsWith('https://')) {
+    throw new Error(
+      `A release build needs an https:// address in API_BASE_URL, got ${process.env.API_BASE_URL}`,
+    );
+  }
+  return url.replace(/\/+$/, '');
+}
 
 const config: ExpoConfig = {
   name: 'Houselights',
@@ -35,6 +47,7 @@ const config: ExpoConfig = {
           'Houselights uses your location to check you in at a venue and to find shows nearby.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
@@ -63,7 +76,7 @@ const config: ExpoConfig = {
     'expo-web-browser',
   ],
   extra: {
-    apiBaseUrl: process.env.API_BASE_URL ?? 'http://localhost:8000',
+    apiBaseUrl: getApiBaseUrl(),
     mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN,
   },
 };

@@ -5,6 +5,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
+const EXAMPLE_API_BASE_URL = 'https://api.example.com';
 const PLATFORMS = ['ios', 'android'] as const;
 const MAX_BUNDLE_BYTES = 7_500_000;
 const NON_RELEASE_SOURCE = /^\/?(dev|test|e2e|src\/__tests__)\//;
@@ -43,6 +44,7 @@ function readJson<Value>(filePath: string): Value {
 
 function checkBundles(): void {
   execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+    env: { ...process.env, API_BASE_URL: EXAMPLE_API_BASE_URL },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const { fileMetadata } = readJson<ExportMetadata>(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
