@@ -3,6 +3,7 @@ import { createPage, fakeApi, FakeHttpError } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { createUser } from '@test/fixtures/users';
 import { advanceTime, memberSession, renderApp, restartApp, withinTab } from '@test/renderApp';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen } from 'expo-router/testing-library';
 
 import { endSession, getSession, startSession } from '@/stores/sessionStore';
@@ -91,4 +92,15 @@ it('loads the screen when Wi-Fi regains internet without a network event', async
   await advanceTime(10_000);
 
   expect(await screen.findByText('Velvet Static')).toBeOnTheScreen();
+});
+
+it('asks the server at once on returning to the foreground while offline', async () => {
+  await renderLoadedProfile();
+  await act(() => focusManager.setFocused(false));
+  await act(() => onlineManager.setOnline(false));
+
+  await act(() => focusManager.setFocused(true));
+  await advanceTime(100);
+
+  expect(onlineManager.isOnline()).toBe(true);
 });

@@ -9,12 +9,21 @@ const { Asset, AssetField, MediaSubtype, MediaType, PermissionStatus, Query } = 
 // The default also asks for audio, which the manifest does not declare.
 const GRANULAR_PERMISSIONS: MediaLibrary.GranularPermission[] = ['photo', 'video'];
 const FIRST_API_LEVEL_WITH_MEDIA_LOCATION = 29;
+const FIRST_API_LEVEL_WITHOUT_WRITE_PERMISSION = 30;
 
 async function checkPositionAccess(): Promise<boolean> {
   if (Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_MEDIA_LOCATION) {
     return PermissionsAndroid.check('android.permission.ACCESS_MEDIA_LOCATION');
   }
   return true;
+}
+
+async function requestWriteAccess(): Promise<boolean> {
+  // There the library's write-only request asks to read positions, which saving does not need.
+  if (Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITHOUT_WRITE_PERMISSION) {
+    return true;
+  }
+  return (await MediaLibrary.requestPermissionsAsync(true, GRANULAR_PERMISSIONS)).granted;
 }
 
 function convertAccess(response: MediaLibrary.PermissionResponse): LibraryPermission['access'] {
@@ -91,8 +100,7 @@ export const deviceMediaLibrary: MediaLibraryService = {
   getFileUri: (assetId) => new Asset(assetId).getUri(),
 
   async saveFile({ url, headers, fileName }) {
-    const permission = await MediaLibrary.requestPermissionsAsync(true, GRANULAR_PERMISSIONS);
-    if (!permission.granted) {
+    if (!(await requestWriteAccess())) {
       return false;
     }
     const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), {

@@ -15,7 +15,18 @@ export const deviceNetwork: NetworkService = {
     return convertState(await Network.getNetworkStateAsync());
   },
   subscribe(listener) {
-    const subscription = Network.addNetworkStateListener((state) => listener(convertState(state)));
+    let previousStatus: NetworkStatus | undefined;
+    const subscription = Network.addNetworkStateListener((state) => {
+      const status = convertState(state);
+      // Android also reports each change of signal strength, which would end the offline state.
+      if (
+        status.isConnected !== previousStatus?.isConnected ||
+        status.isWifi !== previousStatus.isWifi
+      ) {
+        previousStatus = status;
+        listener(status);
+      }
+    });
     return () => subscription.remove();
   },
 };

@@ -1,5 +1,6 @@
 import { File, UploadType } from 'expo-file-system';
 import debounce from 'lodash.debounce';
+import { AppState } from 'react-native';
 
 import type { UploaderService } from '@/services/uploader';
 
@@ -15,7 +16,13 @@ export const deviceUploader: UploaderService = {
   async upload({ url, fileUri, fields, headers, signal, onProgress }) {
     const controller = new AbortController();
     const abortUpload = (): void => controller.abort();
-    const restartTimeout = debounce(abortUpload, INACTIVITY_TIMEOUT_MS);
+    // iOS goes on uploading while the app is suspended, and reports no progress during that time.
+    const restartTimeout = debounce(() => {
+      if (AppState.currentState === 'active') {
+        abortUpload();
+      }
+    }, INACTIVITY_TIMEOUT_MS);
+    const appStateSubscription = AppState.addEventListener('change', restartTimeout);
     signal.addEventListener('abort', abortUpload);
     restartTimeout();
     try {
@@ -33,6 +40,7 @@ export const deviceUploader: UploaderService = {
       return { status, body };
     } finally {
       restartTimeout.cancel();
+      appStateSubscription.remove();
       signal.removeEventListener('abort', abortUpload);
     }
   },

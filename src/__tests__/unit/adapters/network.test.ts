@@ -37,3 +37,13 @@ it('removes the native listener on unsubscribe', () => {
 
   expect(remove).toHaveBeenCalled();
 });
+
+it('reports a status only when it differs from the previous one', () => {
+  const listener = jest.fn();
+  deviceNetwork.subscribe(listener);
+  const [emitState] = jest.mocked(Network.addNetworkStateListener).mock.lastCall;
+
+  ['WIFI', 'WIFI', 'CELLULAR'].forEach((type) => emitState({ type, isConnected: true }));
+
+  expect(listener.mock.calls.map(([status]) => status.isWifi)).toEqual([true, false]);
+});

@@ -143,8 +143,16 @@ it('saves a download to the library and deletes the temporary copy', async () =>
 });
 
 it('downloads nothing when saving is refused', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
   arrangePermission({ granted: false });
 
   expect(await deviceMediaLibrary.saveFile(remoteFile)).toBe(false);
   expect(File.downloadFileAsync).not.toHaveBeenCalled();
+});
+
+it('saves without a permission only on Android 11 and later', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+  arrangePermission({ granted: false });
+
+  expect(await deviceMediaLibrary.saveFile(remoteFile)).toBe(Platform.OS === 'android');
 });

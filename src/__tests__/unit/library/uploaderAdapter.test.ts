@@ -1,4 +1,5 @@
 import type { UploadOptions } from 'expo-file-system';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { deviceUploader, INACTIVITY_TIMEOUT_MS } from '@/services/adapters/uploader';
 
@@ -23,7 +24,13 @@ function startUpload(signal = new AbortController().signal) {
   return { response, options, onProgress };
 }
 
+function changeAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](state);
+}
+
 beforeEach(() => {
+  AppState.currentState = 'active';
   jest.useFakeTimers();
   mockFile.upload.mockReturnValue(new Promise(() => {}));
 });
@@ -83,6 +90,28 @@ it('aborts when the caller aborts', () => {
   const { options } = startUpload(controller.signal);
 
   controller.abort();
+
+  expect(options.signal.aborted).toBe(true);
+});
+
+it('does not count time in the background as inactivity', () => {
+  const { options } = startUpload();
+  changeAppState('background');
+  jest.advanceTimersByTime(10 * INACTIVITY_TIMEOUT_MS);
+
+  changeAppState('active');
+  jest.advanceTimersByTime(INACTIVITY_TIMEOUT_MS - 1);
+
+  expect(options.signal.aborted).toBe(false);
+});
+
+it('aborts an upload that is still inactive after the return to the foreground', () => {
+  const { options } = startUpload();
+  changeAppState('background');
+  jest.advanceTimersByTime(10 * INACTIVITY_TIMEOUT_MS);
+
+  changeAppState('active');
+  jest.advanceTimersByTime(INACTIVITY_TIMEOUT_MS);
 
   expect(options.signal.aborted).toBe(true);
 });
