@@ -7,7 +7,9 @@ import { persistCache } from '@/api/persistedCache';
 import { createQueryClient } from '@/api/queryClient';
 import { showToast } from '@/components/toast';
 import type { Services } from '@/services';
+import { useDiscoverStore } from '@/stores/discoverStore';
 import { hydrateStores } from '@/stores/hydrateStores';
+import { clearRecentSearches } from '@/stores/recentSearchesStore';
 import { expireSession, getSession, useSessionStore } from '@/stores/sessionStore';
 import { loadFonts } from '@/theme/fonts';
 
@@ -16,35 +18,44 @@ export interface AppRuntime {
   stop: () => void;
 }
 
+/** Removes what the next user of the phone must not see. Queued work stays with its account. */
+function clearPrivateData(queryClient: QueryClient, services: Services): void {
+  // A write that waits for its turn would otherwise be sent with the next account's token.
+  queryClient.getMutationCache().clear();
+  void queryClient.resetQueries();
+  clearRecentSearches();
+  useDiscoverStore.setState(useDiscoverStore.getInitialState());
+  void services.system.clearImageCache();
+  services.fileDownloader.deleteDownloads();
+}
+
 /** Persists the cache of the current account, and switches it when the account changes. */
 async function startAccountCache(
   queryClient: QueryClient,
   services: Services,
 ): Promise<() => void> {
   const storage = services.keyValueStorage;
-  const [stopInitialCache, restoration] = persistCache(queryClient, storage, getSession()?.userId);
-  let stopPersisting = stopInitialCache;
+  let persistence = persistCache(queryClient, storage, getSession()?.userId);
   // A corrupt cache is discarded by the persister, and the app starts without it.
-  await Promise.allSettled([restoration]);
+  await Promise.allSettled([persistence.restoration]);
 
   const unsubscribe = useSessionStore.subscribe(({ session }, { session: previousSession }) => {
     if (session?.userId === previousSession?.userId) {
       return;
     }
-    stopPersisting();
+    persistence.discard();
+    persistence = persistCache(queryClient, storage, session?.userId);
     if (previousSession) {
-      void queryClient.resetQueries();
-      void services.system.clearImageCache();
+      clearPrivateData(queryClient, services);
     } else {
       // A guest's data is public. Keeping it keeps the screen that resumes after sign-in mounted.
       void queryClient.invalidateQueries();
     }
-    [stopPersisting] = persistCache(queryClient, storage, session?.userId);
   });
 
   return () => {
     unsubscribe();
-    stopPersisting();
+    persistence.stop();
   };
 }
 

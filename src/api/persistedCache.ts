@@ -4,6 +4,7 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 
 import type { KeyValueStorage } from '@/services/storage';
 
+import type { EventDetail } from './generated';
 import { CACHE_MAX_AGE_MS } from './queryClient';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -14,6 +15,7 @@ const CACHE_VERSION = 1;
 // Android cannot read a value above about 2 MB, and one character takes up to 3 bytes.
 const MAX_CACHE_LENGTH = 600_000;
 const MAX_STORED_PAGE_COUNT = 3;
+const ESSENTIAL_OPERATIONS = new Set<unknown>(['getMe', 'listSavedEvents']);
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -39,15 +41,30 @@ function removeError(query: StoredQuery): StoredQuery {
   };
 }
 
-/** Serialises the most recently fetched queries that fit into MAX_CACHE_LENGTH. */
+/** True for a query that a member needs to reach a saved event at a venue without a signal. */
+function isEssential({ queryKey, state }: StoredQuery): boolean {
+  const [{ _id: operation }] = queryKey as [{ _id?: string }];
+  return operation === 'getEvent'
+    ? (state.data as EventDetail).viewer?.isSaved === true
+    : ESSENTIAL_OPERATIONS.has(operation);
+}
+
+function comparePriority(first: StoredQuery, second: StoredQuery): number {
+  return (
+    Number(isEssential(second)) - Number(isEssential(first)) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
+}
+
+/** Serialises the queries that fit into MAX_CACHE_LENGTH: essential ones, then the newest. */
 export function serializeCache(cache: PersistedClient): string {
-  const newestFirst = cache.clientState.queries
+  const candidates = cache.clientState.queries
     .map((query) => truncatePages(removeError(query)))
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+    .sort(comparePriority);
 
   const queries: StoredQuery[] = [];
   let totalLength = 0;
-  for (const query of newestFirst) {
+  for (const query of candidates) {
     const queryLength = JSON.stringify(query).length;
     if (totalLength + queryLength <= MAX_CACHE_LENGTH) {
       queries.push(query);
@@ -57,26 +74,43 @@ export function serializeCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
+export interface CachePersistence {
+  restoration: Promise<void>;
+  stop: () => void;
+  /** Stops, and removes the stored cache along with any write that is still throttled. */
+  discard: () => void;
+}
+
 /**
  * Restores the stored cache if it belongs to `userId` (undefined for a guest), discards it
- * otherwise, and stores later changes. Returns the unsubscribe function and the restoration.
+ * otherwise, and stores later changes.
  */
 export function persistCache(
   queryClient: QueryClient,
   storage: KeyValueStorage,
   userId: string | undefined,
-): [() => void, Promise<void>] {
-  return persistQueryClient({
+): CachePersistence {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: STORAGE_KEY,
+    serialize: serializeCache,
+  });
+  const [stop, restoration] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage,
-      key: STORAGE_KEY,
-      serialize: serializeCache,
-    }),
+    persister,
     buster: `${CACHE_VERSION}:${userId ?? 'guest'}`,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
     },
   });
+
+  return {
+    restoration,
+    stop,
+    discard() {
+      stop();
+      void persister.removeClient();
+    },
+  };
 }

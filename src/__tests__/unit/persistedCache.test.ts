@@ -18,6 +18,18 @@ it('drops the oldest queries that exceed the size limit', () => {
   expect(getStoredQueries(queries).map((query) => query.queryHash)).toEqual(['query-3', 'query-2']);
 });
 
+it('keeps a saved event when newer queries fill the cache', () => {
+  const data = { viewer: { isSaved: true }, title: 'x'.repeat(250_000) };
+  const savedEvent = { ...createQuery('saved-event', { data }), queryKey: [{ _id: 'getEvent' }] };
+  const newerQueries = [1, 2].map((time) =>
+    createQuery(`query-${time}`, { data: data.title, dataUpdatedAt: time }),
+  );
+
+  const queries = getStoredQueries([savedEvent, ...newerQueries]);
+
+  expect(queries.map((query) => query.queryHash)).toEqual(['saved-event', 'query-2']);
+});
+
 it('stores the first three pages of a list', () => {
   const data = { pages: [1, 2, 3, 4], pageParams: ['a', 'b', 'c', 'd'] };
 

@@ -1,16 +1,13 @@
 import { useRouter } from 'expo-router';
 
-import { useServices } from '@/services';
 import { endSession } from '@/stores/sessionStore';
 
 /** Returns a function that ends the session on this phone and returns to the Profile tab's root. */
 export function useLeaveAccount(): () => void {
   const router = useRouter();
-  const { fileDownloader } = useServices();
 
   return () => {
     endSession();
-    fileDownloader.deleteDownloads();
     router.dismissTo('/profile');
   };
 }

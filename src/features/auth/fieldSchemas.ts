@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { i18n } from '@/i18n';
 
-export const CODE_LENGTH = 8;
+const CODE_LENGTH = 8;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 export const DISPLAY_NAME_LENGTH = { min: 3, max: 30 };

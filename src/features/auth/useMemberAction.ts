@@ -14,6 +14,7 @@ export function useMemberAction<Arguments extends unknown[]>(
   const session = useSession();
   const isFocused = useIsFocused();
   const pendingArguments = useRef<Arguments | null>(null);
+  const hasOpenedSignIn = useRef(false);
 
   const resumeAction = useEffectEvent(() => {
     const actionArguments = pendingArguments.current;
@@ -24,9 +25,11 @@ export function useMemberAction<Arguments extends unknown[]>(
   });
 
   useEffect(() => {
-    if (isFocused) {
+    // A menu runs its action as it closes, so the screen can gain focus before sign-in opens.
+    if (isFocused && hasOpenedSignIn.current) {
       resumeAction();
     }
+    hasOpenedSignIn.current = !isFocused && pendingArguments.current !== null;
   }, [isFocused]);
 
   return (...actionArguments) => {
