@@ -40,6 +40,7 @@ export async function archiveNewAssets(context: ImportContext, signal: AbortSign
   }
 
   const assets = await listDatedAssets(services.mediaLibrary);
+  signal.throwIfAborted();
   if (!autoArchive.hasBaseline) {
     await recordBaseline(context, assets, autoArchive.enabledAt);
   }

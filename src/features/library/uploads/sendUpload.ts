@@ -1,5 +1,6 @@
 import {
   checkMediaChecksums,
+  getMediaItem,
   updateMediaItem,
   type GalleryItem,
   type MediaLimits,
@@ -83,6 +84,11 @@ export async function sendUpload(
       body: { eventId: upload.event.id },
       signal,
     });
+    return { type: 'stored', item };
+  }
+  if (upload.attemptCount > 0) {
+    // An earlier attempt may have stored the file and lost the response.
+    const { data: item } = await getMediaItem({ path: { media_id: knownFile.mediaId }, signal });
     return { type: 'stored', item };
   }
   return { type: 'duplicate' };

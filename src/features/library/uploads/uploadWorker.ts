@@ -11,7 +11,7 @@ import { sendUpload, type UploadOutcome } from './sendUpload';
 import { applyUploadFailure } from './uploadFailures';
 import { loadUploadQueue, removeUploads, saveUploads, unloadUploadQueue } from './uploadQueue';
 
-export const MAX_CONCURRENT_UPLOAD_COUNT = 2;
+const MAX_CONCURRENT_UPLOAD_COUNT = 2;
 
 export interface UploadListener {
   onOutcome(upload: Upload, outcome: UploadOutcome): void;
@@ -146,6 +146,8 @@ export class UploadWorker {
         signal,
         onProgress: (fraction) => setProgress(upload.id, fraction),
       });
+      // Reading a file cannot be aborted, and takes minutes for an original in iCloud.
+      signal.throwIfAborted();
     } catch (error) {
       // An aborted upload was removed, replaced or put on hold, and its record is already right.
       if (!signal.aborted) {
