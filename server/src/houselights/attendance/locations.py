@@ -4,14 +4,13 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from houselights.cities.countries import find_country_code, get_country_name
-from houselights.cities.service import resolve_city
+from houselights.cities.service import CITY_RADIUS_M, resolve_city
 from houselights.core.geo import Position, calculate_distance_m
 from houselights.core.text import normalize_name
 
 DEFAULT_TIME_ZONE = "UTC"
 LOCATION_CACHE_SIZE = 4_096
 MAX_CITY_WORD_COUNT = 12
-CITY_RADIUS_M = 50_000
 
 
 @dataclass(frozen=True, slots=True)

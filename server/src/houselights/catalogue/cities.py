@@ -7,11 +7,10 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 from sqlalchemy import Row, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from houselights.attendance.locations import CITY_RADIUS_M
 from houselights.catalogue.attended import select_attended_events
 from houselights.catalogue.schemas import CatalogueCity
 from houselights.cities.countries import get_country_name
-from houselights.cities.service import find_cities_by_name
+from houselights.cities.service import CITY_RADIUS_M, find_cities_by_name
 from houselights.cities.table import City
 from houselights.core.geo import Position, calculate_distance_m
 from houselights.core.text import normalize_name

@@ -14,7 +14,8 @@ from houselights.core.time_zones import find_time_zone
 # not London, while "Cologne" is Köln before the village in Italy.
 MIN_PROMINENT_POPULATION = 20_000
 URBAN_POPULATION_PER_KM2 = 5_000
-NEIGHBORHOOD_RADIUS_M = 50_000
+# Positions within this distance of a city's centre are in its metropolitan area.
+CITY_RADIUS_M = 50_000
 
 
 def search_cities(query: str, limit: int) -> list[City]:
@@ -88,7 +89,8 @@ def _rank_cities(search_name: str, *, is_prefix: bool) -> list[City]:
         return (1 if is_exact or name.is_primary else 2), -population
 
     names = takewhile(
-        lambda name: _matches(name.search_name, search_name, is_prefix), iterate_names(search_name)
+        lambda name: _is_name_match(name.search_name, search_name, is_prefix),
+        iterate_names(search_name),
     )
     return list(dict.fromkeys(name.city for name in sorted(names, key=get_sort_key)))
 
@@ -102,16 +104,16 @@ def _is_in_area(city: City, area: str, is_prefix: bool) -> bool:
     if abbreviated_region is not None and normalize_name(abbreviated_region) == region:
         return True
     country = normalize_name(get_country_name(city.country))
-    return _matches(region, area, is_prefix) or _matches(country, area, is_prefix)
+    return _is_name_match(region, area, is_prefix) or _is_name_match(country, area, is_prefix)
 
 
-def _matches(name: str, typed_name: str, is_prefix: bool) -> bool:
+def _is_name_match(name: str, typed_name: str, is_prefix: bool) -> bool:
     return name.startswith(typed_name) if is_prefix else name == typed_name
 
 
 def _measure_nearby_cities(position: Position) -> dict[City, float]:
     """Return distances in metres, within the smallest doubled radius that holds a city."""
-    radius_m = NEIGHBORHOOD_RADIUS_M
+    radius_m = CITY_RADIUS_M
     while True:
         box = calculate_bounding_box(position, radius_m)
         distances = {

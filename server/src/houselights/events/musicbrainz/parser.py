@@ -9,6 +9,7 @@ from functools import lru_cache
 from pydantic import ValidationError
 
 from houselights.cities import service as cities_service
+from houselights.cities.service import CITY_RADIUS_M
 from houselights.core.geo import calculate_distance_m
 from houselights.core.time_zones import find_time_zone
 from houselights.events.errors import InvalidScheduleError
@@ -27,7 +28,6 @@ from houselights.events.schedule import Schedule, build_schedule
 from houselights.events.venue_service import VenueDraft
 
 CITY_AREA_TYPES = ("City", "Municipality")
-MAX_CITY_DISTANCE_M = 50_000
 VENUE_CACHE_SIZE = 50_000
 # Editors title some concerts "1984-06-10: The Stone Pony, Asbury Park", with U+2010 hyphens.
 DATED_TITLE_PATTERN = re.compile(r"\d{4}\W\d{2}\W\d{2}\b")
@@ -101,7 +101,7 @@ def build_venue_draft(site: Site) -> VenueDraft:
     named_cities = [
         city
         for city in cities_service.find_cities_by_name(area_name or "")
-        if calculate_distance_m(site.position, city.position) <= MAX_CITY_DISTANCE_M
+        if calculate_distance_m(site.position, city.position) <= CITY_RADIUS_M
     ]
     city = named_cities[0] if named_cities else cities_service.find_nearest_city(site.position)
     # The table lacks villages, where many festivals take place.
