@@ -52,7 +52,7 @@ def import_events(
     """Publish the events of a CSV file. Events that the archive already holds are left unchanged.
 
     The columns are title,type,artists,venue,city,country,lat,lng,starts_at,ends_at.
-    Times are local to the venue, and " / " separates artists.
+    Give times in the venue's time zone, and put " / " between artists.
     """
     try:
         rows, invalid_rows = parse_event_file(file.read_bytes(), date_order)
