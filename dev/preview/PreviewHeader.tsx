@@ -57,7 +57,7 @@ export function PreviewHeader({ options, back, navigation }: NativeStackHeaderPr
   }
 
   return (
-    <View style={[styles.header, options.headerStyle]}>
+    <View testID="system-bar" style={[styles.header, options.headerStyle]}>
       <View style={styles.bar}>
         <View style={styles.side}>{renderLeadingItem()}</View>
         {!hasLargeTitle && Boolean(options.title) && (

@@ -1,5 +1,5 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Stack, usePathname, type NativeStackNavigationOptions } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StackNavigatorProps } from '@/services/navigation';
@@ -7,6 +7,7 @@ import type { StackNavigatorProps } from '@/services/navigation';
 import { HOME_INDICATOR_HEIGHT, STATUS_BAR_HEIGHT } from './metrics';
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewSheet } from './PreviewSheet';
+import { useStatusBarStore } from './PreviewStatusBar';
 
 function convertOptions(options: NativeStackNavigationOptions): NativeStackNavigationOptions {
   if (options.presentation === 'formSheet') {
@@ -27,6 +28,8 @@ export function PreviewStack({ screenOptions }: StackNavigatorProps): ReactNode 
     top: STATUS_BAR_HEIGHT,
     bottom: Math.max(parentInsets.bottom, HOME_INDICATOR_HEIGHT),
   };
+  const isOverViewer = usePathname() === '/viewer';
+  useEffect(() => useStatusBarStore.setState({ isOverViewer }), [isOverViewer]);
 
   return (
     <SafeAreaInsetsContext value={insets}>

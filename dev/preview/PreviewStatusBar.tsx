@@ -1,14 +1,20 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { create } from 'zustand';
 
-import { useThemeColors } from '@/theme';
+import { overlayColors, useThemeColors } from '@/theme';
 
 import { useFakeNetworkStore } from '../services/fakeNetwork';
 import { STATUS_BAR_HEIGHT } from './metrics';
 
+/** expo-status-bar does nothing in a browser, so `PreviewStack` reports when the viewer is open. */
+export const useStatusBarStore = create(() => ({ isOverViewer: false }));
+
 export function PreviewStatusBar(): ReactNode {
-  const { text: color } = useThemeColors();
+  const colors = useThemeColors();
+  const { isOverViewer } = useStatusBarStore();
+  const color = isOverViewer ? overlayColors.text : colors.text;
   const connection = useFakeNetworkStore((state) => state.connection);
 
   return (

@@ -41,7 +41,7 @@ function PreviewTabBar({
         locations={[0, 0.7]}
         style={styles.scrollEdge}
       />
-      <View role="tablist" style={styles.bar}>
+      <View role="tablist" testID="system-bar" style={styles.bar}>
         {state.routes.map((route, index) => {
           const tab = tabs.find(({ routeName }) => routeName === route.name);
           const isSelected = index === state.index;
@@ -73,6 +73,7 @@ export function PreviewTabs({ tabs }: TabNavigatorProps): ReactNode {
   return (
     <SafeAreaInsetsContext value={TAB_INSETS}>
       <Tabs
+        backBehavior="initialRoute"
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <PreviewTabBar tabs={tabs} {...props} />}
       >

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { SchematicMap, type MapBackdropProps } from '@/components/map/SchematicMap';
+import type { MapBackdropProps } from '@/components/map/mapBackdrops';
+import { SchematicMap } from '@/components/map/SchematicMap';
 import type { MapService, MapViewProps } from '@/services/map';
 import { useThemeColors } from '@/theme';
 
 /** The width of a city block at a whole zoom level. It doubles until the next level. */
 const BLOCK_SIZE = 44;
-const MIN_STREET_ZOOM = 5;
 
 /** Returns a repeatable pseudo-random value from -1 to 1. */
 function getNoise(column: number, row: number): number {
@@ -80,8 +80,7 @@ function InventedStreets({ width, height, camera, getPoint }: MapBackdropProps):
 }
 
 function FakeMapView(props: MapViewProps): ReactNode {
-  const hasStreets = props.camera.zoom >= MIN_STREET_ZOOM;
-  return <SchematicMap {...props} Backdrop={hasStreets ? InventedStreets : undefined} />;
+  return <SchematicMap {...props} StreetBackdrop={InventedStreets} />;
 }
 
 export const fakeMap: MapService = { MapView: FakeMapView };

@@ -1,13 +1,26 @@
-import type { Page, TestInfo } from '@playwright/test';
+import { expect, type Page, type Request, type TestInfo } from '@playwright/test';
 
 import type { Account } from './devApi';
 
+const RENDITION_URL_PATTERN = /\/media\/[^/]+\/(thumbnail|display)/;
+const TRANSITION_DURATION_MS = 400;
+
 /** Drives the preview as one phone. */
 export class Phone {
+  private readonly pendingImageRequests = new Set<Request>();
+
   constructor(
     private readonly page: Page,
     private readonly testInfo: TestInfo,
-  ) {}
+  ) {
+    page.on('request', (request) => {
+      if (RENDITION_URL_PATTERN.test(request.url())) {
+        this.pendingImageRequests.add(request);
+      }
+    });
+    page.on('requestfinished', (request) => this.pendingImageRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingImageRequests.delete(request));
+  }
 
   /** Stores a session, so that the app starts signed in. Call it before `open`. */
   async signIn(account: Account) {
@@ -34,6 +47,17 @@ export class Phone {
 
   async open(path: string) {
     await this.page.goto(path);
+    // Requests that the previous document left unfinished emit no further event.
+    this.pendingImageRequests.clear();
+  }
+
+  /** Goes to `path` without a page load, so the app keeps its state. Call it after `open`. */
+  async navigate(path: string) {
+    await this.page.evaluate((url) => {
+      history.pushState(null, '', url);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, path);
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
   }
 
   /** Screens below the current one stay in the document, so this matches visible text only. */
@@ -60,13 +84,16 @@ export class Phone {
 
   /** Saves screenshots/<project>/<name>.png once the images and their fade-in have finished. */
   async captureScreen(name: string) {
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+    // A private image is fetched with a header, so it has no element until its response arrives.
+    await expect.poll(() => this.pendingImageRequests.size).toBe(0);
     await this.page.waitForFunction(() =>
       [...document.images].every((image) => {
         image.loading = 'eager';
         return image.complete;
       }),
     );
-    await this.page.waitForTimeout(700);
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
     const directory = this.testInfo.project.name.replace('screenshots-', '');
     await this.page.screenshot({ path: `screenshots/${directory}/${name}.png` });
   }

@@ -10,17 +10,20 @@ export const test = baseTest.extend<{ api: DevApi; phone: Phone }>({
   api: async ({ request }, provide) => provide(new DevApi(request)),
 
   phone: async ({ page }, provide, testInfo) => {
-    const consoleErrors: string[] = [];
-    page.on('pageerror', (error) => consoleErrors.push(error.message));
+    const consoleProblems: string[] = [];
+    page.on('pageerror', (error) => consoleProblems.push(error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !EXPECTED_MESSAGES.test(message.text())) {
-        consoleErrors.push(message.text());
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !EXPECTED_MESSAGES.test(message.text())
+      ) {
+        consoleProblems.push(message.text());
       }
     });
 
     await provide(new Phone(page, testInfo));
 
-    expect(consoleErrors).toEqual([]);
+    expect(consoleProblems).toEqual([]);
   },
 });
 

@@ -10,7 +10,7 @@ interface AppTextProps extends TextProps {
 }
 
 const MAX_SCALED_FONT_SIZE = 56;
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = 'body',

@@ -5,6 +5,13 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { applyOpacity, createThemedStyles, overlayColors } from '@/theme';
 
+const IOS_DISMISSAL_MS = 600;
+
+/** iOS refuses to present a modal while another one is closing. */
+export function runAfterDismissal(openSheet: () => void): void {
+  setTimeout(openSheet, Platform.OS === 'ios' ? IOS_DISMISSAL_MS : 0);
+}
+
 interface BottomSheetProps {
   isOpen: boolean;
   onClose: () => void;
@@ -60,5 +67,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.separator}`,
   },
 }));

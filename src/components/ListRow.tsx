@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type ColorName } from '@/theme';
 
@@ -35,21 +35,23 @@ export function ListRow({
   onPress,
   onLongPress,
 }: ListRowProps): ReactNode {
+  // Larger text gets more lines, so that it shows as much as the default size does.
+  const lineCount = Math.ceil(useWindowDimensions().fontScale);
   const label = [title, overline, details, trailingLabel].filter(Boolean).join(', ');
   const content = (
     <>
       {leading}
       <View style={styles.text}>
         {Boolean(overline) && (
-          <AppText variant="label" color={overlineColor} numberOfLines={1}>
+          <AppText variant="label" color={overlineColor} numberOfLines={lineCount}>
             {overline}
           </AppText>
         )}
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={2 * lineCount}>
           {title}
         </AppText>
         {Boolean(details) && (
-          <AppText variant="detail" color="secondaryText" numberOfLines={1}>
+          <AppText variant="detail" color="secondaryText" numberOfLines={lineCount}>
             {details}
           </AppText>
         )}

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 
 import {
@@ -56,19 +56,29 @@ interface RowLabelProps {
   isDestructive?: boolean;
 }
 
-function RowLabel({ label, description, icon, isDestructive = false }: RowLabelProps): ReactNode {
+/** `children` is the row's value. With no description, it wraps under a label that needs the width. */
+function RowLabel({
+  label,
+  description,
+  icon,
+  isDestructive = false,
+  children,
+}: PropsWithChildren<RowLabelProps>): ReactNode {
   const styles = useStyles();
 
   return (
     <>
       {icon && <AppIcon name={icon} color={isDestructive ? 'error' : 'primary'} />}
-      <View style={styles.label}>
-        <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="footnote" color="secondaryText">
-            {description}
-          </AppText>
-        )}
+      <View style={[styles.texts, description === undefined && styles.wrappingTexts]}>
+        <View style={styles.label}>
+          <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
+          {description !== undefined && (
+            <AppText variant="footnote" color="secondaryText">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {children}
       </View>
     </>
   );
@@ -95,14 +105,18 @@ export function GroupRow({
   const colors = useThemeColors();
   const label = [labelProps.label, value, labelProps.description].filter(Boolean).join(', ');
   const content = (
-    <>
-      <RowLabel {...labelProps} />
+    <RowLabel {...labelProps}>
       {value !== undefined && (
-        <AppText variant="detail" color={valueColor} numberOfLines={1} style={styles.value}>
+        <AppText
+          variant="detail"
+          color={valueColor}
+          numberOfLines={1}
+          style={labelProps.description !== undefined && styles.narrowValue}
+        >
           {value}
         </AppText>
       )}
-    </>
+    </RowLabel>
   );
 
   if (!onPress) {
@@ -175,7 +189,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  label: { flex: 1 },
-  value: { maxWidth: '50%' },
+  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  wrappingTexts: { flexWrap: 'wrap' },
+  label: { flexGrow: 1, flexShrink: 1 },
+  narrowValue: { flexShrink: 0, maxWidth: '50%' },
   switch: { pointerEvents: 'none' },
 }));

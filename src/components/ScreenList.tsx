@@ -18,6 +18,8 @@ export interface ScreenListProps<Item> {
   emptyView?: ReactNode;
   /** The content starts at the top of the screen, under an `overlay` header. */
   isUnderHeader?: boolean;
+  /** `header` holds a sheet's title, so the offline banner follows it. */
+  isInSheet?: boolean;
   /** Extra space after the last row, for a control that floats over the list. */
   bottomInset?: number;
   onRefresh?: () => Promise<unknown>;
@@ -35,6 +37,7 @@ export function ScreenList<Item>({
   footer,
   emptyView,
   isUnderHeader = false,
+  isInSheet = false,
   bottomInset = 0,
   onRefresh,
   onEndReached,
@@ -62,8 +65,9 @@ export function ScreenList<Item>({
         onScroll={onScroll}
         ListHeaderComponent={
           <View>
-            {!isUnderHeader && <OfflineBanner />}
+            {!isUnderHeader && !isInSheet && <OfflineBanner />}
             {header}
+            {isInSheet && <OfflineBanner />}
             {items.length === 0 && emptyView}
           </View>
         }

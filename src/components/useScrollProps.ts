@@ -8,6 +8,7 @@ type PlatformScrollProps = Pick<
   | 'contentInsetAdjustmentBehavior'
   | 'automaticallyAdjustKeyboardInsets'
   | 'keyboardShouldPersistTaps'
+  | 'nestedScrollEnabled'
 >;
 
 /** Returns the props that keep a screen's scroll content clear of the bars and the keyboard. */
@@ -22,7 +23,8 @@ export function useScrollProps(
       automaticallyAdjustKeyboardInsets: true,
       keyboardShouldPersistTaps: 'handled',
     },
-    android: { keyboardShouldPersistTaps: 'handled' },
+    // Without nested scrolling, a downward drag in a sheet's list dismisses the sheet.
+    android: { keyboardShouldPersistTaps: 'handled', nestedScrollEnabled: true },
   });
 
   return { ...platformProps, paddingBottom: spacing.xl + (hasAutomaticInsets ? 0 : insets.bottom) };

@@ -58,6 +58,7 @@ function EventChooser({ mediaIds }: { mediaIds: string[] }): ReactNode {
   const emptyReason = isSearching ? 'noResults' : 'noSuggestions';
   return (
     <ScreenList
+      isInSheet
       items={events}
       getKey={(event) => event.id}
       renderItem={(event) => <EventRow event={event} onPress={() => assignEvent(event)} />}

@@ -11,6 +11,7 @@ const SOURCES = [
   { key: 'geoNames', url: 'https://www.geonames.org' },
   { key: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
   { key: 'mapbox', url: 'https://www.mapbox.com/about/maps' },
+  { key: 'naturalEarth', url: 'https://www.naturalearthdata.com' },
   { key: 'spaceGrotesk', url: 'https://github.com/floriankarsten/space-grotesk' },
 ] as const;
 

@@ -19,7 +19,7 @@ function GalleryHeaderActions({ mode }: { mode: GalleryMode }): ReactNode {
     <>
       {mode.hasItems && (
         <HeaderButton
-          icon="checkCircle"
+          icon="select"
           label={t('media.actions.select')}
           onPress={mode.startSelecting}
         />

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import { useImportPreferences } from '@/stores/importPreferencesStore';
 
 export function MatchedEventsScreen(): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const { matchedEvents } = useImportPreferences();
 
   return (
@@ -30,6 +32,10 @@ export function MatchedEventsScreen(): ReactNode {
               icon="ticket"
               title={t('library.matches.emptyTitle')}
               message={t('library.matches.empty')}
+              action={{
+                label: t('profile.history.scan'),
+                onPress: () => router.dismissTo('/import'),
+              }}
             />
           }
         />

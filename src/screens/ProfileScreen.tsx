@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { getGalleryCountsOptions } from '@/api/generated';
 import { useScreenQuery } from '@/api/queries';
-import { HeaderButton } from '@/components/HeaderButton';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -17,6 +16,7 @@ import { GuestProfile } from '@/features/profile/GuestProfile';
 import { HistorySourceRows } from '@/features/profile/HistorySourceRows';
 import { ProfileLinks } from '@/features/profile/ProfileLinks';
 import { ProfileSummary, ProfileSummaryPlaceholder } from '@/features/profile/ProfileSummary';
+import { SettingsButton } from '@/features/profile/SettingsButton';
 import { AnniversaryCards } from '@/features/stats/AnniversaryCards';
 import { useSession } from '@/stores/sessionStore';
 
@@ -35,11 +35,7 @@ function MemberProfile(): ReactNode {
         actions={
           <>
             <InboxButton />
-            <HeaderButton
-              icon="settings"
-              label={t('profile.settings')}
-              onPress={() => router.push('/settings')}
-            />
+            <SettingsButton />
           </>
         }
       />

@@ -17,7 +17,6 @@ import { EventRow } from '@/features/events/EventRow';
 import { ReminderPermissionPrompt } from '@/features/notifications/ReminderPermissionPrompt';
 import { FollowedArtistsSection } from '@/features/saved/FollowedArtistsSection';
 import { MissedEventsSection } from '@/features/saved/MissedEventsSection';
-import { usePrefetchedEvents } from '@/features/saved/usePrefetchedEvents';
 import { spacing } from '@/theme';
 
 function renderEvent(event: ViewerEventCard): ReactElement {
@@ -34,7 +33,6 @@ function SavedLists(): ReactNode {
   const pastQuery = usePagedQuery(listSavedEventsInfiniteOptions({ query: { segment: 'past' } }));
   const nextEvents = upcomingQuery.data?.pages[0]?.items;
   const pastEvents = getPageItems(pastQuery.data);
-  usePrefetchedEvents(nextEvents);
 
   if (upcomingQuery.isLoadingError) {
     return (

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getPageItems } from '@/api/queries';
@@ -27,15 +27,17 @@ import {
 import { useGalleryMedia, type GallerySource } from '@/features/media/mediaLists';
 import { useMediaActions } from '@/features/media/useMediaActions';
 import { useSelection } from '@/features/media/useSelection';
-import { spacing } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
 
 function SharePicker({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeScreen = useCloseScreen();
   const choosePhotos = useChoosePhotos(eventId);
   const selection = useSelection();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const source: GallerySource = { list: 'gallery', filter: 'private', eventId };
   const query = useGalleryMedia(source);
   const actions = useMediaActions({
@@ -53,9 +55,12 @@ function SharePicker({ eventId }: { eventId: string }): ReactNode {
   return (
     <View style={styles.sheet}>
       <PagedList
+        isInSheet
         query={query}
         // Pulling down dismisses the sheet.
         onRefresh={undefined}
+        // iOS sizes a form sheet's list to the whole sheet, so it runs under the footer.
+        bottomInset={Platform.OS === 'ios' ? footerHeight : 0}
         items={buildGridRows(items)}
         getKey={(row) => row.key}
         estimatedItemSize={ESTIMATED_GRID_ROW_HEIGHT}
@@ -104,7 +109,10 @@ function SharePicker({ eventId }: { eventId: string }): ReactNode {
           />
         }
       />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
         {restriction !== null && <InlineMessage message={restriction} />}
         {errorMessage !== null && <InlineMessage tone="error" message={errorMessage} />}
         <Button
@@ -129,9 +137,14 @@ export function ShareMediaScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   sheet: { flex: 1 },
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
   placeholder: { paddingTop: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
+}));

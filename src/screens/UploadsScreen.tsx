@@ -9,6 +9,7 @@ import { ScreenList } from '@/components/ScreenList';
 import { MemberOnly } from '@/features/auth/MemberOnly';
 import { UploadRow } from '@/features/library/components/UploadRow';
 import { retryUploads } from '@/features/library/uploads/uploadQueue';
+import { useUploadWaitReason } from '@/features/library/uploads/useUploadWaitReason';
 import { useImportAction } from '@/features/library/useImportAction';
 import { useUploadQueueStore } from '@/stores/uploadQueueStore';
 
@@ -20,18 +21,30 @@ export function UploadsScreen(): ReactNode {
   const uploads = useUploadQueueStore((state) => state.uploads);
   const retry = useImportAction(retryUploads);
   const failedUploads = uploads.filter(({ status }) => status === 'failed');
+  const getWaitReason = useUploadWaitReason();
+  const waitingUploads = uploads.filter(
+    (upload) => upload.status === 'pending' && getWaitReason(upload) === 'wifi',
+  );
 
   return (
     <>
       <ScreenHeader
         title={t('library.uploads.title')}
         actions={
-          failedUploads.length > 1 && (
-            <HeaderButton
-              label={t('library.uploads.retryAll')}
-              onPress={() => retry.mutate(failedUploads)}
-            />
-          )
+          <>
+            {failedUploads.length > 1 && (
+              <HeaderButton
+                label={t('library.uploads.retryAll')}
+                onPress={() => retry.mutate(failedUploads)}
+              />
+            )}
+            {waitingUploads.length > 0 && (
+              <HeaderButton
+                label={t('library.uploads.uploadNow')}
+                onPress={() => retry.mutate(waitingUploads)}
+              />
+            )}
+          </>
         }
       />
       <MemberOnly>

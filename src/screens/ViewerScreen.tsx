@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import {
@@ -9,6 +10,7 @@ import {
   type PublicSource,
 } from '@/features/media/mediaLists';
 import { MediaViewer, type MediaViewerProps } from '@/features/media/viewer/MediaViewer';
+import { ForcedDarkThemeContext } from '@/theme';
 
 interface ViewerParameters {
   mediaId?: string;
@@ -39,9 +41,14 @@ export function ViewerScreen(): ReactNode {
     isConcurrentList: source.list === 'concurrent',
   };
 
-  return 'id' in source ? (
-    <PublicViewer source={source} {...props} />
-  ) : (
-    <GalleryViewer source={source} {...props} />
+  return (
+    <ForcedDarkThemeContext value>
+      <StatusBar style="light" />
+      {'id' in source ? (
+        <PublicViewer source={source} {...props} />
+      ) : (
+        <GalleryViewer source={source} {...props} />
+      )}
+    </ForcedDarkThemeContext>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 export const darkColors = {
@@ -43,16 +44,20 @@ export const overlayColors = {
   backdrop: '#000000',
 };
 
+/** True inside a screen that is dark in both themes. */
+export const ForcedDarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  const isForced = use(ForcedDarkThemeContext);
+  return useColorScheme() === 'dark' || isForced;
 }
 
 export function useThemeColors(): ThemeColors {
   return useIsDarkTheme() ? darkColors : lightColors;
 }
 
-/** Appends an alpha channel to a `#RRGGBB` colour. `opacity` is from 0 to 1. */
+/** Sets the alpha channel of a `#RRGGBB` or `#RRGGBBAA` colour. `opacity` is from 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
-  return color + alpha.toString(16).padStart(2, '0');
+  return color.slice(0, 7) + alpha.toString(16).padStart(2, '0');
 }

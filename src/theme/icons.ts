@@ -68,6 +68,7 @@ export const icons = {
   search: { symbol: 'magnifyingglass', ionicon: 'search' },
   settings: { symbol: 'gearshape', ionicon: 'settings-outline' },
   share: { symbol: 'square.and.arrow.up', ionicon: 'share-outline' },
+  select: { symbol: 'checkmark.circle', ionicon: 'checkmark-circle-outline' },
   shield: { symbol: 'checkmark.shield.fill', ionicon: 'shield-checkmark' },
   signOut: { symbol: 'rectangle.portrait.and.arrow.right', ionicon: 'log-out-outline' },
   sparkles: { symbol: 'sparkles', ionicon: 'sparkles' },

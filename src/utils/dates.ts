@@ -1,7 +1,13 @@
 import { formattingLocale } from './locale';
 
+const has12HourClock = new Intl.DateTimeFormat(formattingLocale, {
+  hour: 'numeric',
+}).resolvedOptions().hour12;
+// A 24-hour clock pads the hour ("07:00") and a 12-hour clock does not ("7:00 AM").
+const TIME_FORMAT = { hour: has12HourClock ? 'numeric' : '2-digit', minute: '2-digit' } as const;
+
 const DATE_FORMATS = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: TIME_FORMAT,
   hour24: { hour: '2-digit', hourCycle: 'h23' },
   day: { day: 'numeric' },
   dayMonth: { day: 'numeric', month: 'short' },
@@ -9,7 +15,7 @@ const DATE_FORMATS = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   longDate: { day: 'numeric', month: 'long', year: 'numeric' },
-  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', year: 'numeric', ...TIME_FORMAT },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
   month: { month: 'long' },

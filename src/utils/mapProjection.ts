@@ -20,7 +20,7 @@ const EQUATOR_LENGTH_M = 40_075_017;
 const MAX_LATITUDE = 85.05;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-function getWorldSize(zoom: number): number {
+export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 

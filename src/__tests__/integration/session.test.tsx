@@ -75,7 +75,7 @@ it('shows the offline banner when the network disconnects', async () => {
 
   await setConnection('offline');
 
-  expect(withinTab('Profile').getByText(/Showing what’s saved/)).toBeOnTheScreen();
+  expect(withinTab('Profile').getByText(/This may be out of date/)).toBeOnTheScreen();
 });
 
 it('loads the screen when Wi-Fi regains internet without a network event', async () => {

@@ -1,6 +1,6 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { useDrag } from '@/components/useDrag';
 import type { MapViewProps } from '@/services/map';
@@ -10,49 +10,19 @@ import {
   projectPosition,
   unprojectPoint,
   wrapLongitude,
-  type MapCamera,
   type MapPoint,
   type MapPosition,
 } from '@/utils/mapProjection';
 
-const GRID_SPACING = 40;
+import { GridBackdrop, WorldBackdrop, type MapBackdropProps } from './mapBackdrops';
+
+/** Above this zoom the coastlines are too coarse to draw. */
+const MAX_WORLD_ZOOM = 4.5;
 const MARKER_FRAME = { width: 240, height: 120 };
 
-export interface MapBackdropProps {
-  width: number;
-  height: number;
-  camera: MapCamera;
-  /** Converts a position to a point in the view. */
-  getPoint: (position: MapPosition) => MapPoint;
-}
-
 interface SchematicMapProps extends MapViewProps {
-  /** SVG shapes under the circle and the markers. */
-  Backdrop?: ComponentType<MapBackdropProps>;
-}
-
-function GridBackdrop({ width, height, getPoint }: MapBackdropProps): ReactNode {
-  const stroke = useThemeColors().separator;
-  const origin = getPoint({ lat: 0, lng: 0 });
-
-  function listOffsets(first: number, length: number): number[] {
-    const lineCount = Math.ceil(length / GRID_SPACING) + 2;
-    return Array.from(
-      { length: lineCount },
-      (_, index) => (first % GRID_SPACING) + (index - 1) * GRID_SPACING,
-    );
-  }
-
-  return (
-    <>
-      {listOffsets(origin.x, width).map((x, index) => (
-        <Line key={index} x1={x} x2={x} y1={0} y2={height} stroke={stroke} />
-      ))}
-      {listOffsets(origin.y, height).map((y, index) => (
-        <Line key={index} x1={0} x2={width} y1={y} y2={y} stroke={stroke} />
-      ))}
-    </>
-  );
+  /** SVG shapes under the circle and the markers, above `MAX_WORLD_ZOOM`. */
+  StreetBackdrop?: ComponentType<MapBackdropProps>;
 }
 
 /** Draws the circle and the markers to scale with no tiles. It pans, but has no pinch gesture. */
@@ -64,12 +34,13 @@ export function SchematicMap({
   topInset = 0,
   bottomInset = 0,
   onPress,
-  Backdrop = GridBackdrop,
+  StreetBackdrop = GridBackdrop,
 }: SchematicMapProps): ReactNode {
   const styles = useStyles();
   const colors = useThemeColors();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const center = { x: width / 2, y: (topInset + height - bottomInset) / 2 };
+  const Backdrop = camera.zoom > MAX_WORLD_ZOOM ? StreetBackdrop : WorldBackdrop;
 
   function getPosition(offset: MapPoint): MapPosition {
     const { lat, lng } = unprojectPoint(offset, camera);
@@ -106,7 +77,6 @@ export function SchematicMap({
       {markers.map(({ id, position, element }) => (
         <View
           key={id}
-          pointerEvents="box-none"
           style={[styles.marker, { left: getPoint(position).x, top: getPoint(position).y }]}
         >
           {element}
@@ -121,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
   marker: {
     ...MARKER_FRAME,
     position: 'absolute',
+    pointerEvents: 'box-none',
     marginLeft: -MARKER_FRAME.width / 2,
     marginTop: -MARKER_FRAME.height / 2,
     alignItems: 'center',

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/AppText';
 import { PlaceholderBlock, PlaceholderGroup } from '@/components/Placeholder';
 import { roundedCorners, spacing, type ColorName } from '@/theme';
 
 export const AVATAR_SIZE = 56;
+const TILE_WIDTH = 76;
 const PLACEHOLDER_COUNT = 5;
 
 /** A horizontally scrolling row of `AvatarTile`s. */
@@ -29,8 +30,10 @@ interface AvatarTileProps {
 }
 
 export function AvatarTile({ avatar, name, nameColor, caption }: AvatarTileProps): ReactNode {
+  const textScale = Math.min(MAX_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
+
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { width: TILE_WIDTH * textScale }]}>
       <View style={styles.avatar}>{avatar}</View>
       <AppText
         variant="label"
@@ -65,7 +68,7 @@ export function AvatarStripPlaceholder(): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
-  tile: { width: 76, alignItems: 'center' },
+  tile: { width: TILE_WIDTH, alignItems: 'center' },
   avatar: { marginBottom: spacing.sm },
   placeholder: { flexDirection: 'row', overflow: 'hidden' },
   placeholderTile: { gap: 10 },

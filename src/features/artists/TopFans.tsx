@@ -36,7 +36,11 @@ function FanTile({ fan }: { fan: RankedFan }): ReactNode {
           <>
             <Artwork seed={fan.userId} name={fan.displayName} size={AVATAR_SIZE} shape="circle" />
             <View style={[styles.rank, isFirst && styles.firstRank]}>
-              <AppText variant="caption" color={isFirst ? 'background' : 'text'}>
+              <AppText
+                variant="caption"
+                maxFontSizeMultiplier={1.2}
+                color={isFirst ? 'background' : 'text'}
+              >
                 {formatNumber(rank)}
               </AppText>
             </View>

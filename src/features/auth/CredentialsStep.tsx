@@ -10,12 +10,12 @@ import { z } from 'zod';
 import { signInWithPasswordMutation, type SessionResponse } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { StageLights } from '@/components/StageLights';
+import { StepHeading } from '@/components/StepHeading';
 import { darkColors, lightColors, roundedCorners } from '@/theme';
 
 import { EmailField, PasswordField } from './fields';
 import { emailSchema, passwordSchema } from './fieldSchemas';
 import { RequestError } from './RequestError';
-import { StepHeading } from './StepHeading';
 import { useSendCode } from './useSendCode';
 
 export interface CodeRequest {

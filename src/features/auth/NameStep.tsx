@@ -10,12 +10,12 @@ import { formatBearerHeader } from '@/api/client';
 import { updateMeMutation, type SessionResponse } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
+import { StepHeading } from '@/components/StepHeading';
 
 import { CommunityRules } from './CommunityRules';
 import { DisplayNameField } from './fields';
 import { displayNameSchema } from './fieldSchemas';
 import { RequestError } from './RequestError';
-import { StepHeading } from './StepHeading';
 
 interface NameStepProps {
   /** The app stores this token only after the step, so nobody acts before accepting the rules. */

@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionResponse } from '@/api/generated';
+import { StepHeading } from '@/components/StepHeading';
 
 import { CodeForm } from './CodeForm';
 import { CredentialsStep, type CodeRequest } from './CredentialsStep';
 import { NameStep } from './NameStep';
-import { StepHeading } from './StepHeading';
 
 interface SignInFlowProps {
   /** The parameters of the e-mailed link that opened the screen. */

@@ -29,12 +29,12 @@ export function ListPanel({
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  function toggle(): void {
+  function toggleExpansion(): void {
     setIsExpanded(!isExpanded);
   }
 
   const { offset, handlers } = useDrag({
-    onTap: toggle,
+    onTap: toggleExpansion,
     onDragEnd: ({ y }) => setIsExpanded(Math.abs(y) < SNAP_DISTANCE ? isExpanded : y < 0),
   });
   const restingTop = isExpanded ? expandedTop : collapsedTop;
@@ -54,7 +54,7 @@ export function ListPanel({
             label: t(isExpanded ? 'discover.collapseList' : 'discover.expandList'),
           },
         ]}
-        onAccessibilityAction={toggle}
+        onAccessibilityAction={toggleExpansion}
         style={styles.header}
         {...handlers}
       >

@@ -31,7 +31,7 @@ export function HistoryImportDone({ result, onUndone }: HistoryImportDoneProps):
           onPress: () => router.dismissTo('/catalogue'),
         }}
         secondaryAction={{
-          label: t('catalogue.add.findInPhotos'),
+          label: t('historyImport.done.findInPhotos'),
           onPress: () => router.replace('/import'),
         }}
       />

@@ -5,6 +5,7 @@ import type { ArtistCard } from '@/api/generated';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Artwork } from '@/components/Artwork';
+import { runAfterDismissal } from '@/components/BottomSheet';
 import { OptionPickerSheet } from '@/components/pickers/OptionPickerSheet';
 import { Touchable } from '@/components/Touchable';
 import { ArtistPickerSheet } from '@/features/search/ArtistPickerSheet';
@@ -65,7 +66,9 @@ export function ArtistPicker({ artist, choices, onSelect }: ArtistPickerProps): 
         ]}
         value={artist?.id ?? null}
         onSelect={(value) =>
-          value === OTHER_ARTIST_VALUE ? setOpenSheet('search') : onSelect(value)
+          value === OTHER_ARTIST_VALUE
+            ? runAfterDismissal(() => setOpenSheet('search'))
+            : onSelect(value)
         }
         onClose={() => setOpenSheet(null)}
       />

@@ -9,6 +9,8 @@ import { applyOpacity, createThemedStyles, darkColors, roundedCorners, spacing }
 import { getEntryTitle, type RankingEntry } from './rankingEntries';
 import { RankingItem } from './RankingItem';
 
+/** Three columns leave no room for larger text. */
+const MAX_FONT_SCALE = 1.3;
 /** From left to right, as indexes into the ranking. */
 const DISPLAY_ORDER = [1, 0, 2];
 export const PODIUM_SIZE = DISPLAY_ORDER.length;
@@ -44,11 +46,16 @@ function PodiumEntry({ entry, size, onPress }: PodiumEntryProps): ReactNode {
         </View>
       </View>
       <View style={[styles.badge, isFirst && styles.firstBadge]}>
-        <AppText variant="detailStrong" style={isFirst && styles.firstBadgeText}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="detailStrong"
+          style={isFirst && styles.firstBadgeText}
+        >
           {entry.rank}
         </AppText>
       </View>
       <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         variant="detailStrong"
         color={entry.isViewer ? 'primary' : 'text'}
         align="center"
@@ -57,11 +64,22 @@ function PodiumEntry({ entry, size, onPress }: PodiumEntryProps): ReactNode {
         {getEntryTitle(entry)}
       </AppText>
       {entry.details !== null && (
-        <AppText variant="footnote" color="secondaryText" align="center" numberOfLines={1}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="footnote"
+          color="secondaryText"
+          align="center"
+          numberOfLines={1}
+        >
           {entry.details}
         </AppText>
       )}
-      <AppText variant="footnote" color="secondaryText" align="center">
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="footnote"
+        color="secondaryText"
+        align="center"
+      >
         {entry.scoreText}
       </AppText>
     </RankingItem>

@@ -28,7 +28,7 @@ export function RankingRow({ entry, onPress }: RankingRowProps): ReactNode {
       </AppText>
       <Artwork image={entry.picture} seed={entry.id} name={entry.name} size={40} shape="circle" />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {getEntryTitle(entry)}
         </AppText>
         {entry.details !== null && (

@@ -4,23 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { MIN_TARGET_SIZE, roundedCorners, spacing, type ThemeColors } from '@/theme';
+import { MIN_TARGET_SIZE, roundedCorners, spacing } from '@/theme';
 
 import type { ItemAction } from './itemActions';
 
 interface ActionBarProps {
   actions: ItemAction[];
-  /** The viewer is dark in both themes, so the caller chooses the palette. */
-  colors: ThemeColors;
   isDisabled: boolean;
 }
 
 /** A row of labelled icon buttons. */
-export function ActionBar({ actions, colors, isDisabled }: ActionBarProps): ReactNode {
+export function ActionBar({ actions, isDisabled }: ActionBarProps): ReactNode {
   return (
     <View style={styles.bar}>
       {actions.map((action) => {
-        const color = action.isDestructive ? colors.error : colors.text;
+        const color = action.isDestructive ? 'error' : 'text';
         const isActionDisabled = isDisabled || Boolean(action.isDisabled);
         return (
           <Touchable
@@ -30,8 +28,8 @@ export function ActionBar({ actions, colors, isDisabled }: ActionBarProps): Reac
             onPress={() => action.onPress()}
             style={[styles.button, isActionDisabled && styles.disabled]}
           >
-            <AppIcon name={action.icon} size={22} tintColor={color} />
-            <AppText variant="caption" align="center" maxFontSizeMultiplier={1.3} style={{ color }}>
+            <AppIcon name={action.icon} size={22} color={color} />
+            <AppText variant="caption" color={color} align="center" maxFontSizeMultiplier={1.3}>
               {action.label}
             </AppText>
           </Touchable>

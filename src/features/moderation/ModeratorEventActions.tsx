@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { cancelEventMutation, restoreEventMutation, type EventCard } from '@/api/generated';
 import { showActionMenu, type MenuAction } from '@/components/actionMenu';
+import { runAfterDismissal } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { useCurrentUser } from '@/features/auth/useCurrentUser';
 import { useServices } from '@/services';
@@ -59,7 +60,7 @@ function ModerateButton({ event }: { event: EventCard }): ReactNode {
       {
         icon: 'merge',
         label: t('moderation.events.merge'),
-        onPress: () => setIsChoosingTarget(true),
+        onPress: () => runAfterDismissal(() => setIsChoosingTarget(true)),
       },
     ];
     if (event.status === 'published') {

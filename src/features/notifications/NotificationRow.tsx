@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { applyOpacity, createThemedStyles, roundedCorners, spacing } from '@/theme';
 import { formatInstant } from '@/utils/dates';
+import { useCurrentTime } from '@/utils/useCurrentTime';
 
 import { NOTIFICATION_ICONS } from './notificationIcons';
 
@@ -17,8 +18,10 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
   const { t } = useTranslation();
   const styles = useStyles();
   const router = useRouter();
+  const now = useCurrentTime();
   const { kind, title, body, eventId, isRead, createdAt } = notification;
-  const time = formatInstant(createdAt, 'dateTime');
+  const isToday = formatInstant(createdAt, 'date') === formatInstant(now, 'date');
+  const time = formatInstant(createdAt, isToday ? 'time' : 'dayMonth');
   const label = [!isRead && t('notifications.inbox.unread'), title, body, time]
     .filter(Boolean)
     .join(', ');
@@ -29,15 +32,17 @@ export function NotificationRow({ notification }: { notification: InboxNotificat
         <AppIcon name={NOTIFICATION_ICONS[kind]} color="primary" />
       </View>
       <View style={styles.text}>
-        <AppText variant="label" color={isRead ? 'secondaryText' : 'primary'}>
-          {time}
-        </AppText>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="detail" color="secondaryText">
+        <AppText variant="detailStrong">{title}</AppText>
+        <AppText variant="footnote" color="secondaryText">
           {body}
         </AppText>
       </View>
-      {!isRead && <View style={styles.unreadDot} />}
+      <View style={styles.status}>
+        <AppText variant="footnote" color="secondaryText" maxFontSizeMultiplier={1.2}>
+          {time}
+        </AppText>
+        {!isRead && <View style={styles.unreadDot} />}
+      </View>
     </>
   );
 
@@ -75,11 +80,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: applyOpacity(colors.primary, 0.12),
   },
   text: { flex: 1, gap: spacing.xxs },
+  status: { alignItems: 'flex-end', gap: spacing.sm, paddingTop: spacing.xxs },
   unreadDot: {
     ...roundedCorners.full,
     width: 10,
     height: 10,
-    marginTop: 6,
     backgroundColor: colors.primary,
   },
 }));

@@ -14,12 +14,11 @@ import { RowPlaceholders } from '@/components/Placeholder';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SearchField } from '@/components/SearchField';
+import { StepHeading } from '@/components/StepHeading';
 import { useSearchText } from '@/components/useSearchText';
 import { ArtistListRow } from '@/features/events/ArtistListRow';
 import { FollowButton } from '@/features/favorites/FollowButton';
 import { spacing } from '@/theme';
-
-import { StepHeading } from './StepHeading';
 
 const MAX_PAGE_SIZE = 100;
 

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { StepHeading } from '@/components/StepHeading';
 import { useCloseScreen } from '@/components/useCloseScreen';
 import { HistorySourceRows } from '@/features/profile/HistorySourceRows';
 
-import { StepHeading } from './StepHeading';
 import { StepIllustration } from './StepIllustration';
 
 export function HistoryStep(): ReactNode {

@@ -7,10 +7,10 @@ import { updateMeMutation } from '@/api/generated';
 import { InlineMessage } from '@/components/InlineMessage';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { StepHeading } from '@/components/StepHeading';
 import { useCurrentUser } from '@/features/auth/useCurrentUser';
 import { CityPickerSheet } from '@/features/cities/CityPickerSheet';
 
-import { StepHeading } from './StepHeading';
 import { StepIllustration } from './StepIllustration';
 
 export function HomeCityStep(): ReactNode {

@@ -11,16 +11,22 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { overlayColors, roundedCorners, spacing } from '@/theme';
 
+import { SettingsButton } from './SettingsButton';
+
 export function GuestProfile(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
 
   return (
     <>
-      <ScreenHeader variant="compact" title={t('common.tabs.profile')} />
+      <ScreenHeader
+        variant="compact"
+        title={t('common.tabs.profile')}
+        actions={<SettingsButton />}
+      />
       <ScreenScrollView>
         <View style={styles.banner}>
-          <Artwork seed="guest" name={t('common.appName')} />
+          <Artwork seed="stage" name={t('common.appName')} />
           <AppText role="heading" variant="largeTitle" style={styles.title}>
             {t('profile.guest.title')}
           </AppText>

@@ -21,11 +21,11 @@ export const attendance = {
   privateShow: {
     row: 'Your private show',
     rowDescription: 'Edit, propose or delete',
-    addTitle: 'Add a show',
+    addTitle: 'Add a private show',
     editTitle: 'Edit show',
     message: 'Only you can see this show. It goes in your Catalogue and can hold your photos.',
     propose: 'Propose to the community',
-    proposeDescription: 'A moderator reviews it, then other fans can find it',
+    proposeDescription: 'A moderator reviews it, then other fans can find it.',
     delete: 'Delete show',
     deleteTitle: 'Delete this show?',
     deleteMessage:

@@ -34,11 +34,7 @@ export const catalogue = {
   add: {
     title: 'Add past shows',
     privateShow: 'Add one show',
-    privateShowDescription: 'A date and an artist are enough',
-    importHistory: 'Import a spreadsheet',
-    importHistoryDescription: 'Your own list, or a Concert Archives export',
-    findInPhotos: 'Find shows in your photos',
-    findInPhotosDescription: 'Matched by when and where they were taken',
+    privateShowDescription: 'A date and an artist are enough.',
   },
   empty: {
     title: 'No events yet — check in at your next show',

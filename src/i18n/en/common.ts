@@ -31,7 +31,7 @@ export const common = {
     title: 'Sign in to see this',
     message: 'Your shows, photos and points are private to your account.',
   },
-  offlineBanner: 'You’re offline. Showing what’s saved on this phone.',
+  offlineBanner: 'You’re offline. This may be out of date.',
   errors: {
     offlineTitle: 'You’re offline',
     offline: 'We can’t reach Houselights. Check your connection and try again.',

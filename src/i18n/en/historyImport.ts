@@ -9,11 +9,11 @@ export const historyImport = {
     formats: 'Files that work',
     spreadsheet: 'Your own spreadsheet',
     spreadsheetDescription:
-      'Saved as CSV, with a date and an artist for each show, or one row per artist',
+      'Saved as CSV, with a date and an artist for each show, or one row per artist.',
     concertArchives: 'A Concert Archives export',
-    concertArchivesDescription: 'Festivals and the bands you didn’t see included',
+    concertArchivesDescription: 'Festivals and the bands you didn’t see included.',
     ownExport: 'A Houselights export',
-    ownExportDescription: 'catalogue.csv or catalogue.json',
+    ownExportDescription: 'Its catalogue.csv or catalogue.json.',
     footnote: 'Up to 5 MB and 20,000 rows. Imported shows are private and earn no points.',
   },
   tooLarge: 'The file is larger than 5 MB. Split it into parts and import them one by one.',
@@ -95,6 +95,7 @@ export const historyImport = {
     title_other: '{{count, number}} shows added',
     upToDate: 'Your Catalogue is up to date',
     message: 'Scan your photos next, and we’ll pair them with these shows.',
+    findInPhotos: 'Find shows in your photos',
     openCatalogue: 'Open Catalogue',
   },
 } as const;

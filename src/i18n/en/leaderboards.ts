@@ -42,7 +42,7 @@ export const leaderboards = {
     checkIn: {
       label: 'Check in',
       value: '+10',
-      description: 'At the venue, or with a photo that you took there',
+      description: 'At the venue, or with a photo that you took there.',
     },
     share: {
       label: 'Share a photo or video',

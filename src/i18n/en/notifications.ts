@@ -14,19 +14,19 @@ export const notifications = {
   kinds: {
     nearby_event: {
       label: 'New shows nearby',
-      description: 'An artist you follow plays near your home city',
+      description: 'An artist you follow plays near your home city.',
     },
     saved_event: {
       label: 'Saved shows',
-      description: 'A show changes, is cancelled or starts soon',
+      description: 'A show changes, is cancelled or starts soon.',
     },
     missed_event_media: {
       label: 'Shows you missed',
-      description: 'Fans share photos of an artist you follow',
+      description: 'Fans share photos of an artist you follow.',
     },
     moderation_outcome: {
       label: 'Moderation',
-      description: 'A moderator decides on your proposal, report or photo',
+      description: 'A moderator decides on your proposal, report or photo.',
     },
   },
   reminders: {

@@ -44,6 +44,7 @@ export const settings = {
       description: 'Map and time zone data © OpenStreetMap contributors, under ODbL.',
     },
     mapbox: { name: 'Mapbox', description: 'Maps © Mapbox.' },
+    naturalEarth: { name: 'Natural Earth', description: 'Coastlines, in the public domain.' },
     spaceGrotesk: {
       name: 'Space Grotesk',
       description: 'Typeface by Florian Karsten, under the SIL Open Font License.',

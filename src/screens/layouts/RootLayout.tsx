@@ -8,6 +8,7 @@ import { useExpiredSessionRedirect } from '@/features/auth/useExpiredSessionRedi
 import { CheckInTasks } from '@/features/checkins/CheckInTasks';
 import { LibraryTasks } from '@/features/library/LibraryTasks';
 import { NotificationTasks } from '@/features/notifications/NotificationTasks';
+import { useOfflineSavedEvents } from '@/features/saved/useOfflineSavedEvents';
 import { useServices } from '@/services';
 import { useIsDarkTheme, useThemeColors } from '@/theme';
 
@@ -24,6 +25,7 @@ export function RootLayout(): ReactNode {
     border: colors.separator,
   };
   useExpiredSessionRedirect();
+  useOfflineSavedEvents();
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>

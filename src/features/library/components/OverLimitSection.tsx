@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { describeAsset } from '@/features/library/assetText';
 import { removeUploads } from '@/features/library/uploads/uploadQueue';
 import { useImportAction } from '@/features/library/useImportAction';
+import { useOpenUploads } from '@/features/library/useOpenUploads';
 import { useUploadQueueStore, type Upload } from '@/stores/uploadQueueStore';
 import { spacing } from '@/theme';
 
@@ -65,7 +65,7 @@ function OverLimitRow({ upload }: { upload: Upload }): ReactNode {
 /** The items over an upload limit, from the event `eventId` if given. Share names the limit. */
 export function OverLimitSection({ eventId }: { eventId?: string }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openUploads = useOpenUploads();
   const uploads = useUploadQueueStore((state) => state.uploads);
   const overLimitUploads = uploads
     .filter(({ status }) => status === 'overLimit')
@@ -75,7 +75,7 @@ export function OverLimitSection({ eventId }: { eventId?: string }): ReactNode {
     return null;
   }
 
-  const seeAllAction = { label: t('common.seeAll'), onPress: () => router.push('/uploads') };
+  const seeAllAction = { label: t('common.seeAll'), onPress: openUploads };
   return (
     <View>
       <SectionHeader

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +6,14 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { retryUploads } from '@/features/library/uploads/uploadQueue';
 import { useUploadWaitReason } from '@/features/library/uploads/useUploadWaitReason';
 import { useImportAction } from '@/features/library/useImportAction';
+import { useOpenUploads } from '@/features/library/useOpenUploads';
 import { useUploadQueueStore } from '@/stores/uploadQueueStore';
 
 import { StatusCard } from './StatusCard';
 
 function UploadProgressCard({ pendingCount }: { pendingCount: number }): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openUploads = useOpenUploads();
   const completedCount = useUploadQueueStore((state) => state.completedCount);
   const progressById = useUploadQueueStore((state) => state.progressById);
   const total = completedCount + pendingCount;
@@ -26,7 +26,7 @@ function UploadProgressCard({ pendingCount }: { pendingCount: number }): ReactNo
     <StatusCard
       title={t('library.uploads.uploading', { current: completedCount + 1, total })}
       progress={{ fraction: sentCount / total, label: t('library.uploads.progressLabel') }}
-      action={{ label: t('library.uploads.details'), onPress: () => router.push('/uploads') }}
+      action={{ label: t('library.uploads.details'), onPress: openUploads }}
     />
   );
 }
@@ -34,7 +34,7 @@ function UploadProgressCard({ pendingCount }: { pendingCount: number }): ReactNo
 /** The upload queue in brief: its progress or what it waits for, and its failures. */
 export function UploadStatusCards(): ReactNode {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openUploads = useOpenUploads();
   const uploads = useUploadQueueStore((state) => state.uploads);
   const getWaitReason = useUploadWaitReason();
   const retry = useImportAction(retryUploads);
@@ -43,7 +43,7 @@ export function UploadStatusCards(): ReactNode {
   const waitReasons = new Set(pending.map(getWaitReason));
   const detailsAction = {
     label: t('library.uploads.details'),
-    onPress: () => router.push('/uploads'),
+    onPress: openUploads,
   };
 
   return (

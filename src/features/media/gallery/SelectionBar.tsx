@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { GalleryItem } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { createThemedStyles, spacing, useThemeColors } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
 
 import { ActionBar } from '../ActionBar';
 import { buildGalleryActions, findShareRestriction } from '../itemActions';
@@ -23,7 +23,6 @@ interface SelectionBarProps {
 export function SelectionBar({ items, actions }: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const shareRestriction = findShareRestriction(items);
 
@@ -41,7 +40,6 @@ export function SelectionBar({ items, actions }: SelectionBarProps): ReactNode {
       )}
       <ActionBar
         actions={buildGalleryActions(items, actions)}
-        colors={colors}
         isDisabled={items.length === 0 || actions.isPending}
       />
     </View>

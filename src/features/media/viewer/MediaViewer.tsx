@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -85,7 +84,6 @@ export function MediaViewer({
       onLayout={({ nativeEvent }) => setMeasuredFrame(nativeEvent.layout)}
       onAccessibilityEscape={closeScreen}
     >
-      <StatusBar style="light" />
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]} />
       <Animated.View style={[StyleSheet.absoluteFill, pagerStyle]}>
         <MediaPager

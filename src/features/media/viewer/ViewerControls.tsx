@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
-import { darkColors, MIN_TARGET_SIZE, overlayColors, roundedCorners, spacing } from '@/theme';
+import { IconButton } from '@/components/IconButton';
+import { darkColors, overlayColors, roundedCorners, spacing } from '@/theme';
 import { joinDetails } from '@/utils/text';
 
 import { ActionBar } from '../ActionBar';
@@ -61,9 +60,7 @@ export function ViewerTopBar({
       locations={[0, 0.75, 1]}
       style={[styles.topBar, { paddingTop: insets.top + spacing.xs }]}
     >
-      <Touchable aria-label={t('common.close')} onPress={() => onClose()} style={styles.close}>
-        <AppIcon name="close" size={21} tintColor={overlayColors.text} />
-      </Touchable>
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       <View
         accessible
         role="slider"
@@ -133,7 +130,6 @@ export function ViewerBottomBar({ item }: { item: ViewerItem }): ReactNode {
         actions={
           hasPublicEvent && item.takenAt !== null ? [concurrentAction, ...itemActions] : itemActions
         }
-        colors={darkColors}
         isDisabled={actions.isPending}
       />
     </LinearGradient>
@@ -147,14 +143,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
-  },
-  close: {
-    ...roundedCorners.full,
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: darkColors.fill,
   },
   titles: { flex: 1 },
   text: { color: overlayColors.text },

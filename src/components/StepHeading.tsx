@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
 
 export function StepHeading({ title, message }: { title: string; message?: string }): ReactNode {
   return (
