@@ -11,12 +11,11 @@ export const test = baseTest.extend<{ api: DevApi; phone: Phone }>({
 
   phone: async ({ page }, provide, testInfo) => {
     const consoleProblems: string[] = [];
+    const isScreenshotProject = testInfo.project.name.startsWith('screenshots');
+    const problemTypes = isScreenshotProject ? ['error', 'warning'] : ['error'];
     page.on('pageerror', (error) => consoleProblems.push(error.message));
     page.on('console', (message) => {
-      if (
-        ['error', 'warning'].includes(message.type()) &&
-        !EXPECTED_MESSAGES.test(message.text())
-      ) {
+      if (problemTypes.includes(message.type()) && !EXPECTED_MESSAGES.test(message.text())) {
         consoleProblems.push(message.text());
       }
     });

@@ -59,6 +59,8 @@ export function Button({
         styles.button,
         styles[size],
         background ? { backgroundColor: colors[isDisabled ? 'fill' : background] } : styles.plain,
+        // The outline keeps a filled button visible on a tinted background.
+        background === 'fill' && { borderWidth: 1, borderColor: colors.separator },
         style,
       ]}
     >

@@ -54,13 +54,13 @@ export function DetailHero({ image, seed, name, children }: DetailHeroProps): Re
         <LinearGradient
           // The first stop keeps the status bar legible in both themes.
           colors={[
-            applyOpacity(background, 0.55),
+            applyOpacity(background, 0.65),
             applyOpacity(background, 0),
             applyOpacity(background, 0),
-            applyOpacity(background, 0.82),
+            applyOpacity(background, 0.86),
             background,
           ]}
-          locations={[0, 0.24, 0.5, 0.84, 1]}
+          locations={[0, 0.26, 0.46, 0.8, 1]}
           style={[StyleSheet.absoluteFill, styles.fade]}
         />
       </View>

@@ -1,17 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
-import {
-  createThemedStyles,
-  roundedCorners,
-  spacing,
-  textStyles,
-  useThemeColors,
-  type IconName,
-} from '@/theme';
+import { createThemedStyles, spacing, textStyles, useThemeColors, type IconName } from '@/theme';
 
 import { AppIcon } from './AppIcon';
-import { AppText } from './AppText';
+import { FieldFrame, useFieldBoxStyles } from './FieldFrame';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -37,18 +30,14 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
 
   return (
-    <View style={styles.field}>
-      {!isLabelHidden && (
-        <AppText aria-hidden variant="label" color="secondaryText">
-          {label}
-        </AppText>
-      )}
-      <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
+    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} errorMessage={errorMessage}>
+      <View style={[boxStyles.box, isFocused && boxStyles.focused, hasError && boxStyles.invalid]}>
         {icon && <AppIcon name={icon} size={18} color="secondaryText" />}
         <TextInput
           aria-label={label}
@@ -68,34 +57,11 @@ export function TextField({
         />
         {trailing}
       </View>
-      {hasError && (
-        <AppText role="alert" variant="footnote" color="error">
-          {errorMessage}
-        </AppText>
-      )}
-      {!hasError && hint !== undefined && (
-        <AppText variant="footnote" color="secondaryText">
-          {hint}
-        </AppText>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { gap: 6 },
-  box: {
-    ...roundedCorners.medium,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    borderWidth: 1.5,
-    borderColor: colors.separator,
-    backgroundColor: colors.card,
-  },
-  focusedBox: { borderColor: colors.primary },
-  invalidBox: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,

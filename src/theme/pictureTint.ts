@@ -1,7 +1,7 @@
 import { applyOpacity } from './colors';
 
-/** The strongest tints under which every text colour keeps a contrast of 4.5. */
-const TINT_OPACITY = { dark: 0.17, light: 0.07 };
+/** Under these tints every text colour keeps a contrast of 4.5. */
+const TINT_OPACITY = { dark: 0.17, light: 0.05 };
 
 /**
  * Returns the translucent colour that a picture casts on the background. Concert photos are

@@ -71,7 +71,7 @@ it('opens the event of an anniversary', async () => {
   fakeApi.respond('GET /catalogue/anniversaries', createPage([anniversary]));
   await renderProfile();
 
-  await pressButton(/2 years ago today/);
+  await pressButton(/On this day · 2 years ago/);
 
   expect(screen).toHavePathname('/events/event-1');
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppIcon } from '@/components/AppIcon';
 import { AppText } from '@/components/AppText';
+import { FieldFrame, useFieldBoxStyles } from '@/components/FieldFrame';
 import { Touchable } from '@/components/Touchable';
-import { createThemedStyles, roundedCorners, spacing, type IconName } from '@/theme';
+import { spacing, type IconName } from '@/theme';
 
 export interface PickerFieldProps {
   label: string;
@@ -24,7 +25,7 @@ export function PickerField({
   errorMessage,
   onPress,
 }: PickerFieldProps): ReactNode {
-  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -32,43 +33,22 @@ export function PickerField({
   }
 
   return (
-    <View style={styles.field}>
-      <AppText aria-hidden variant="label" color="secondaryText">
-        {label}
-      </AppText>
+    <FieldFrame label={label} errorMessage={errorMessage}>
       <Touchable
         aria-label={`${label}, ${valueText || placeholder}`}
         onPress={openPicker}
-        style={[styles.box, errorMessage !== undefined && styles.invalidBox]}
+        style={[boxStyles.box, styles.box, errorMessage !== undefined && boxStyles.invalid]}
       >
         <AppIcon name={icon} size={18} color="secondaryText" />
         <AppText color={valueText ? 'text' : 'secondaryText'} style={styles.value}>
           {valueText || placeholder}
         </AppText>
       </Touchable>
-      {errorMessage !== undefined && (
-        <AppText role="alert" variant="footnote" color="error">
-          {errorMessage}
-        </AppText>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  field: { gap: 6 },
-  box: {
-    ...roundedCorners.medium,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 51,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
-    borderWidth: 1.5,
-    borderColor: colors.separator,
-    backgroundColor: colors.card,
-  },
-  invalidBox: { borderColor: colors.error },
+const styles = StyleSheet.create({
+  box: { minHeight: 51, paddingVertical: spacing.sm },
   value: { flex: 1 },
-}));
+});

@@ -21,8 +21,8 @@ export const stats = {
   emptyTitle: 'Your stats start with one show',
   emptyMessage: 'Check in at your next show, or bring in the ones you’ve already seen.',
   anniversary: {
-    sameDay_one: '{{count}} year ago today',
-    sameDay_other: '{{count}} years ago today',
+    sameDay_one: 'On this day · {{count}} year ago',
+    sameDay_other: 'On this day · {{count}} years ago',
     sameWeek_one: '{{count}} year ago this week',
     sameWeek_other: '{{count}} years ago this week',
   },
