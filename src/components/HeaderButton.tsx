@@ -20,7 +20,10 @@ export function HeaderButton({ icon, ...buttonProps }: HeaderButtonProps): React
     <Button
       variant="secondary"
       size="small"
-      style={{ backgroundColor: applyOpacity(colors.card, hasLiquidGlass ? 0 : 0.88) }}
+      style={{
+        borderWidth: 0,
+        backgroundColor: applyOpacity(colors.card, hasLiquidGlass ? 0 : 0.88),
+      }}
       {...buttonProps}
     />
   );

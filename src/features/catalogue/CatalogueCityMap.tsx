@@ -8,7 +8,12 @@ import { CountPin } from '@/components/map/CountPin';
 import { clusterPins, type PinCluster } from '@/components/map/pinClusters';
 import type { MapMarker } from '@/services/map';
 import { roundedCorners, spacing } from '@/theme';
-import { fitPositions, type MapCamera, type MapPosition } from '@/utils/mapProjection';
+import {
+  fitPositions,
+  wrapLongitude,
+  type MapCamera,
+  type MapPosition,
+} from '@/utils/mapProjection';
 
 const CITY_MAP_HEIGHT = 240;
 /** Keeps the outermost pins and their names inside the map. */
@@ -16,8 +21,22 @@ const PIN_MARGIN = 52;
 const MAX_INITIAL_ZOOM = 7;
 /** Below this zoom the pins reach the map's edges, where a name would be cut off. */
 const MIN_NAME_ZOOM = 1;
+const MAX_LONGITUDE_DISTANCE = 90;
 
 type LocatedCity = CatalogueCity & MapPosition;
+
+/** Frames every city, or those around the first one if the lowest zoom cannot hold them all. */
+function fitCities(cities: LocatedCity[], area: { width: number; height: number }): MapCamera {
+  const camera = fitPositions(cities, area, MAX_INITIAL_ZOOM);
+  const [firstCity] = cities;
+  if (camera.zoom > 0 || !firstCity) {
+    return camera;
+  }
+  const nearCities = cities.filter(
+    (city) => Math.abs(wrapLongitude(city.lng - firstCity.lng)) <= MAX_LONGITUDE_DISTANCE,
+  );
+  return fitPositions(nearCities, area, MAX_INITIAL_ZOOM);
+}
 
 interface CatalogueCityMapProps {
   cities: CatalogueCity[];
@@ -38,8 +57,7 @@ export function CatalogueCityMap({ cities, onSelectCity }: CatalogueCityMapProps
     width: width - 2 * (spacing.lg + PIN_MARGIN),
     height: CITY_MAP_HEIGHT - 2 * PIN_MARGIN,
   };
-  const camera =
-    moved?.cities === cities ? moved.camera : fitPositions(locatedCities, area, MAX_INITIAL_ZOOM);
+  const camera = moved?.cities === cities ? moved.camera : fitCities(locatedCities, area);
 
   function moveCamera(nextCamera: MapCamera): void {
     setMoved({ cities, camera: nextCamera });
