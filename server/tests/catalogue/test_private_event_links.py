@@ -104,6 +104,16 @@ def test_only_the_recorded_acts_count_as_seen(member_client, create_private_even
     ]
 
 
+def test_second_private_event_adds_its_act(member_client, create_private_event, publish_event):
+    event = publish_event(artist_names=["Glass Harbour", "Juno Park", "Salt & Pine"])
+    create_private_event(artistNames=["Juno Park"])
+
+    create_private_event(artistNames=["Glass Harbour"])
+
+    acts = member_client.get(f"/events/{event.id}/attendance").json()["acts"]
+    assert [act["name"] for act in acts if act["isSeen"]] == ["Glass Harbour", "Juno Park"]
+
+
 def test_private_id_resolves_to_the_published_event(
     member_client, create_private_event, publish_event
 ):

@@ -78,18 +78,15 @@ def _is_separate_event(private_record: Row[Any], match: Candidate) -> bool:
 async def _move_seen_artists(
     db_session: AsyncSession, user_id: UUID, private_record: Row[Any], match: Candidate
 ) -> None:
-    """Select the private event's acts, by the IDs that the published line-up has for them."""
-    await attendance_service.delete_seen_artists(db_session, user_id, private_record.id)
-    if match.is_attended:
-        return
+    """Add the private event's acts to those seen, by the IDs in the published line-up."""
     lineup = map(RecordArtist._make, match.record.lineup)
     lineup_ids = {artist.search_name: artist.id for artist in lineup}
     seen_artists, _ = split_acts(private_record)
+    if match.is_attended:
+        seen_artists += split_acts(match.record)[0]
     seen_ids = {lineup_ids.get(artist.search_name, artist.id) for artist in seen_artists}
-    if seen_ids != set(lineup_ids.values()):
-        await attendance_service.insert_seen_artists(
-            db_session, user_id, {match.record.id: seen_ids}
-        )
+    await attendance_service.delete_seen_artists(db_session, user_id, private_record.id)
+    await attendance_service.insert_seen_artists(db_session, user_id, {match.record.id: seen_ids})
 
 
 async def _replace_private_event(
