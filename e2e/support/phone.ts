@@ -82,6 +82,11 @@ export class Phone {
     await this.page.mouse.wheel(0, distance);
   }
 
+  async waitForContent() {
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+    await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  }
+
   /** Saves screenshots/<project>/<name>.png once the images and their fade-in have finished. */
   async captureScreen(name: string) {
     await this.page.waitForTimeout(TRANSITION_DURATION_MS);
