@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 /** A 4 pt grid. `spacing.lg` is the screen margin. */
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -11,3 +11,8 @@ export const roundedCorners = {
 } as const satisfies Record<string, ViewStyle>;
 
 export const MIN_TARGET_SIZE = 44;
+
+/** Only the view's children take touches. react-native-web ignores `box-none` in a plain object. */
+export const { transparentToTouches } = StyleSheet.create({
+  transparentToTouches: { pointerEvents: 'box-none' },
+});

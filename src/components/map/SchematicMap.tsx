@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useDrag } from '@/components/useDrag';
 import type { MapViewProps } from '@/services/map';
-import { createThemedStyles, useThemeColors } from '@/theme';
+import { createThemedStyles, transparentToTouches, useThemeColors } from '@/theme';
 import {
   getMetersPerPoint,
   projectPosition,
@@ -77,7 +77,11 @@ export function SchematicMap({
       {markers.map(({ id, position, element }) => (
         <View
           key={id}
-          style={[styles.marker, { left: getPoint(position).x, top: getPoint(position).y }]}
+          style={[
+            styles.marker,
+            transparentToTouches,
+            { left: getPoint(position).x, top: getPoint(position).y },
+          ]}
         >
           {element}
         </View>
@@ -91,7 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
   marker: {
     ...MARKER_FRAME,
     position: 'absolute',
-    pointerEvents: 'box-none',
     marginLeft: -MARKER_FRAME.width / 2,
     marginTop: -MARKER_FRAME.height / 2,
     alignItems: 'center',

@@ -36,7 +36,7 @@ export function OriginControls({
   const colors = useThemeColors();
 
   return (
-    <View style={[styles.controls, { top }]}>
+    <View style={[styles.controls, transparentToTouches, { top }]}>
       <Touchable
         aria-label={t('discover.origin.change', { name })}
         onPress={() => onChooseCity()}
@@ -64,7 +64,6 @@ export function OriginControls({
 
 const useStyles = createThemedStyles((colors) => ({
   controls: {
-    pointerEvents: 'box-none',
     position: 'absolute',
     right: spacing.lg,
     left: spacing.lg,
