@@ -13,6 +13,7 @@ import {
   roundedCorners,
   spacing,
   useThemeColors,
+  transparentToTouches,
 } from '@/theme';
 
 interface OriginControlsProps {
