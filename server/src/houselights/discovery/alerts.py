@@ -5,18 +5,18 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Row, and_, func, select
+from sqlalchemy import ColumnElement, Row, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from houselights.accounts.models import User
 from houselights.context import AppContext
 from houselights.core.geo import build_distance_expression
-from houselights.discovery.viewer_queries import build_missed_filter
+from houselights.discovery.viewer_queries import build_unattended_filter
 from houselights.events.models import Event, EventArtist, EventStatus, Venue
 from houselights.events.queries import build_upcoming_filter
 from houselights.favorites.models import Follow, SavedEvent
-from houselights.notifications.models import NotificationKind
+from houselights.notifications.models import Notification, NotificationKind
 from houselights.notifications.service import NotificationDraft, notify_users
 
 NEARBY_RADIUS_M = 100_000
@@ -105,14 +105,19 @@ async def notify_savers_of_change(db_session: AsyncSession, event_id: UUID, now:
 
 
 async def notify_followers_of_missed_media(db_session: AsyncSession, now: datetime) -> None:
+    # Skipping announced events keeps every run from joining two weeks of events to their followers.
+    is_announced = exists().where(
+        Notification.event_id == Event.id, Notification.kind == NotificationKind.MISSED_EVENT_MEDIA
+    )
     events = await db_session.execute(
         _SELECT_FOLLOWERS_BY_EVENT.where(
+            ~is_announced,
             Event.starts_at.between(now - MAX_MISSED_EVENT_AGE, now),
             Event.ends_at <= now - MIN_MISSED_EVENT_AGE,
             Event.media_count > 0,
             # Following an artist does not announce the shows that came before.
             _follow.created_at < Event.ends_at,
-            build_missed_filter(User.id, now),
+            build_unattended_filter(User.id, now, Event),
         )
     )
     for event in events:
