@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.models import Role, User, UserSession
 from houselights.accounts.queries import IS_ACTIVE_USER
+from houselights.core.database import fetch_rows
 from houselights.core.errors import UnauthorizedError
 from houselights.core.settings import Settings
 
@@ -84,11 +85,13 @@ async def authenticate_token(
 ) -> AuthenticatedUser:
     """Return the token's user, or raise `UnauthorizedError`."""
     session_id = decode_session_id(settings.secret_key, token)
-    result = await db_session.execute(_SELECT_SESSION_USER, {"session_id": session_id, "now": now})
-    row = result.one_or_none()
-    if row is None:
+    rows = await fetch_rows(
+        db_session, _SELECT_SESSION_USER, {"session_id": session_id, "now": now}
+    )
+    if not rows:
         raise UnauthorizedError
-    return AuthenticatedUser(id=row.id, role=row.role, session_id=session_id)
+    [(user_id, role)] = rows
+    return AuthenticatedUser(id=user_id, role=role, session_id=session_id)
 
 
 async def revoke_session(db_session: AsyncSession, session_id: UUID) -> None:

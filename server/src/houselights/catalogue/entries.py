@@ -31,6 +31,7 @@ from houselights.catalogue.filters import (
 from houselights.catalogue.milestones import get_milestones
 from houselights.catalogue.schemas import CatalogueEntry
 from houselights.catalogue.thumbnails import get_own_media
+from houselights.core.database import fetch_rows
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.core.schemas import MAX_TIMESTAMP
 from houselights.events.cards import build_event_card, select_event_cards
@@ -50,7 +51,7 @@ async def list_entries(
     parameters = await build_filter_parameters(db_session, user_id, filters)
     last_start, last_id = page.decode_key(tuple[datetime, UUID]) or FIRST_PAGE_KEY
     parameters |= {"last_start": last_start, "last_id": last_id, "limit": page.fetch_limit}
-    rows = (await db_session.execute(_select_page(filters), parameters)).all()
+    rows = await fetch_rows(db_session, _select_page(filters), parameters)
     if not rows:
         return Page(items=[], next_cursor=None)
 

@@ -29,6 +29,7 @@ from houselights.catalogue.attended import (
     select_seen_artists,
 )
 from houselights.catalogue.schemas import CatalogueMilestone
+from houselights.core.database import fetch_rows
 from houselights.events.models import Artist, EventArtist
 
 EARLY_EVENT_MILESTONES = (1, 10, 25)
@@ -44,7 +45,7 @@ async def get_milestones(
 ) -> defaultdict[UUID, list[CatalogueMilestone]]:
     """Return the milestones of `event_ids`, none of which starts before `earliest_start`."""
     parameters = {"user_id": user_id, "event_ids": event_ids, "earliest_start": earliest_start}
-    rows = await db_session.execute(_select_milestones(), parameters)
+    rows = await fetch_rows(db_session, _select_milestones(), parameters)
     milestones_by_event_id = defaultdict(list)
     for row in rows:
         milestones_by_event_id[row.event_id].append(CatalogueMilestone.model_validate(row))

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.catalogue.attended import EVENT_IDS, USER_ID
 from houselights.catalogue.schemas import OwnMedia
+from houselights.core.database import fetch_rows
 from houselights.media.models import MediaItem
 from houselights.media.queries import PREVIEW_COLUMNS, build_preview_fields
 from houselights.media.schemas import MediaPreview
@@ -22,7 +23,7 @@ async def get_own_media(
     """Return the count and the first thumbnails of the member's own items, by event ID."""
     parameters = {"user_id": user_id, "event_ids": list(event_ids)}
     media_by_event_id: defaultdict[UUID, OwnMedia] = defaultdict(OwnMedia)
-    for row in await db_session.execute(_select_first_items(), parameters):
+    for row in await fetch_rows(db_session, _select_first_items(), parameters):
         media = media_by_event_id[row.event_id]
         media.count = row.item_count
         media.thumbnails.append(MediaPreview.model_validate(build_preview_fields(row, public_url)))

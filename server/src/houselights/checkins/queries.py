@@ -11,6 +11,7 @@ from sqlalchemy.orm import aliased
 
 from houselights.accounts.models import User
 from houselights.checkins.models import CheckIn, CheckInMethod, CheckInRemoval
+from houselights.core.database import fetch_rows
 from houselights.core.geo import EARTH_RADIUS_M, Position, build_distance_expression
 from houselights.events.models import Artist, Event, EventArtist, Venue
 from houselights.scoring.models import FanScore
@@ -84,7 +85,8 @@ async def get_conflicts(
     position: Position,
     captured_at: datetime,
 ) -> Row[Any]:
-    result = await db_session.execute(
+    [conflicts] = await fetch_rows(
+        db_session,
         _SELECT_CONFLICTS,
         {
             "user_id": user_id,
@@ -93,10 +95,12 @@ async def get_conflicts(
             **position._asdict(),
         },
     )
-    return result.one()
+    return conflicts
 
 
 async def get_standing(db_session: AsyncSession, user_id: UUID, event_id: UUID) -> Row[Any]:
     """Return the member's totals, and their score and rank for the event's headliner."""
-    result = await db_session.execute(_SELECT_STANDING, {"user_id": user_id, "event_id": event_id})
-    return result.one()
+    [standing] = await fetch_rows(
+        db_session, _SELECT_STANDING, {"user_id": user_id, "event_id": event_id}
+    )
+    return standing

@@ -1,12 +1,12 @@
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping, Sequence
 from contextlib import asynccontextmanager
 from functools import cached_property
 from typing import Any
 
 import asyncpg
 import structlog
-from sqlalchemy import AsyncAdaptedQueuePool, PoolProxiedConnection
+from sqlalchemy import AsyncAdaptedQueuePool, Executable, PoolProxiedConnection, Row
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.util import await_only
@@ -111,6 +111,19 @@ class Database:
 
     async def close(self) -> None:
         await self.engine.dispose()
+
+
+async def fetch_rows(
+    db_session: AsyncSession, statement: Executable, parameters: Mapping[str, Any]
+) -> Sequence[Row[Any]]:
+    """Run a select of columns without the ORM's result processing. It does not flush."""
+    connection = await db_session.connection()
+    return (await connection.execute(statement, parameters)).all()
+
+
+def map_row(row: Row[Any]) -> dict[str, Any]:
+    """Validating a schema from a row instead raises and catches an error for each alias."""
+    return dict(zip(row._fields, row, strict=True))
 
 
 def run_after_commit(db_session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:

@@ -11,6 +11,7 @@ VERBOSE_LOGGER_NAMES = (
     "alembic",
     "apscheduler",
     "botocore",
+    "houselights.core.database",
     "httpcore",
     "httpx",
     "PIL",

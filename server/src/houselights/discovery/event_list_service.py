@@ -10,10 +10,11 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from houselights.core.database import fetch_rows
+from houselights.core.keyset import FETCH_LIMIT
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.discovery.schemas import Segment, ViewerEventCard
 from houselights.discovery.segments import (
-    FETCH_LIMIT,
     NOW,
     EventKey,
     build_after_last_event_filter,
@@ -124,9 +125,9 @@ async def fetch_event_page(
     if last_key is not None:
         parameters["last_starts_at"], parameters["last_event_id"] = last_key
     variant = PageVariant(request.segment, viewer is not None, last_key is not None)
-    result = await db_session.execute(select_event_page(select_keys, variant), parameters)
+    rows = await fetch_rows(db_session, select_event_page(select_keys, variant), parameters)
     return build_page(
-        result.all(),
+        rows,
         page,
         build_item=lambda row: build_viewer_event_card(row, viewer, request.public_url),
         get_key=lambda row: (row.starts_at, row.id),

@@ -3,32 +3,34 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, false, literal, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from houselights.core.database import fetch_rows
+from houselights.core.keyset import FETCH_LIMIT
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.discovery.schemas import Segment, TrendingArtist
 from houselights.discovery.segments import (
-    FETCH_LIMIT,
     NOW,
     build_after_last_event_filter,
     build_segment_filter,
     build_segment_order,
 )
 from houselights.events.cards import (
-    build_artist_card,
+    build_artist_card_fields,
     build_event_card,
     select_artist_cards,
     select_event_cards,
 )
 from houselights.events.models import Artist, Event, EventArtist, EventStatus
-from houselights.events.queries import Viewer
+from houselights.events.queries import VIEWER_ID, Viewer, build_viewer_parameters
 from houselights.events.schemas import EventCard
 from houselights.favorites.queries import build_followed_filter
 
 MAX_EVENTS_PER_ARTIST = 2
 TREND_ORDER = (Artist.trend_score.desc(), Artist.id.desc())
+LAST_ARTIST_ID = bindparam("last_artist_id", type_=Artist.id.type)
 POPULAR_KEY_NAMES = ("last_artist_id", "last_starts_at", "last_event_id")
 
 
@@ -68,11 +70,10 @@ def select_popular_events(segment: Segment, has_cursor: bool) -> Select[Any]:
     if segment is Segment.UPCOMING:
         keys = keys.where(Artist.last_event_ends_at >= NOW)
     if has_cursor:
-        last_artist_id = bindparam("last_artist_id", type_=Artist.id.type)
         keys = keys.where(
-            build_from_artist_filter(last_artist_id),
+            build_from_artist_filter(LAST_ARTIST_ID),
             or_(
-                Artist.id != last_artist_id,
+                Artist.id != LAST_ARTIST_ID,
                 build_after_last_event_filter(segment, entry_columns),
             ),
         )
@@ -93,34 +94,43 @@ async def list_popular_events(
     parameters: dict[str, Any] = {"now": now, "fetch_limit": page.fetch_limit}
     if key is not None:
         parameters.update(zip(POPULAR_KEY_NAMES, key, strict=True))
-    result = await db_session.execute(select_popular_events(segment, key is not None), parameters)
+    rows = await fetch_rows(db_session, select_popular_events(segment, key is not None), parameters)
     return build_page(
-        result.all(),
+        rows,
         page,
         build_item=lambda row: build_event_card(row, public_url),
         get_key=lambda row: (row.artist_id, row.starts_at, row.id),
     )
 
 
+@cache
+def select_trending_artists(has_cursor: bool) -> Select[Any]:
+    statement = (
+        select_artist_cards()
+        .add_columns(build_followed_filter(VIEWER_ID).label("is_followed"))
+        .where(Artist.is_public)
+        .order_by(*TREND_ORDER)
+        .limit(FETCH_LIMIT)
+    )
+    if has_cursor:
+        return statement.where(
+            build_from_artist_filter(LAST_ARTIST_ID), Artist.id != LAST_ARTIST_ID
+        )
+    return statement
+
+
 async def list_trending_artists(
     db_session: AsyncSession, viewer: Viewer | None, page: PageRequest, public_url: str
 ) -> Page[TrendingArtist]:
-    is_followed = false() if viewer is None else build_followed_filter(viewer.id)
-    statement = (
-        select_artist_cards()
-        .add_columns(is_followed.label("is_followed"))
-        .where(Artist.is_public)
-        .order_by(*TREND_ORDER)
-        .limit(page.fetch_limit)
-    )
+    parameters = {"fetch_limit": page.fetch_limit, **build_viewer_parameters(viewer)}
     if key := page.decode_key(tuple[UUID]):
-        statement = statement.where(build_from_artist_filter(literal(key[0])), Artist.id != key[0])
-    result = await db_session.execute(statement)
+        [parameters["last_artist_id"]] = key
+    rows = await fetch_rows(db_session, select_trending_artists(key is not None), parameters)
     return build_page(
-        result.all(),
+        rows,
         page,
         build_item=lambda row: TrendingArtist(
-            **dict(build_artist_card(row, public_url)), is_followed=row.is_followed
+            **build_artist_card_fields(row, public_url), is_followed=row.is_followed
         ),
         get_key=lambda row: (row.id,),
     )

@@ -30,7 +30,7 @@ from houselights.discovery.schemas import (
     VenueDetail,
     ViewerEventCard,
 )
-from houselights.discovery.search_event_queries import EventFilters
+from houselights.discovery.search_event_criteria import EventFilters
 from houselights.discovery.search_schemas import MAX_QUERY_LENGTH
 from houselights.events.schemas import EventCard
 

@@ -4,17 +4,21 @@ Each source reads at most one page from an index in date order, and the pages ar
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
-from datetime import UTC, date, datetime, time, timedelta
-from typing import Any, NamedTuple
-from uuid import UUID
+from dataclasses import dataclass
+from datetime import date, timedelta
+from functools import lru_cache
+from typing import Any
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     Date,
     Row,
     Select,
-    and_,
+    Text,
+    all_,
+    any_,
+    bindparam,
     case,
     cast,
     func,
@@ -22,17 +26,30 @@ from sqlalchemy import (
     or_,
     select,
     true,
-    tuple_,
     union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
 
+from houselights.core.database import fetch_rows
+from houselights.core.keyset import FETCH_LIMIT
+from houselights.discovery.schemas import Segment
+from houselights.discovery.search_event_criteria import (
+    EventRange,
+    EventSources,
+    bind_range,
+    bind_sources,
+)
 from houselights.discovery.search_indexes import EVENT_WORDS
-from houselights.discovery.search_name_queries import build_word_filter, build_word_prefix_filter
-from houselights.discovery.search_terms import SearchTerms
+from houselights.discovery.search_name_queries import build_word_filter
+from houselights.discovery.segments import (
+    KeyColumns,
+    build_after_last_event_filter,
+    build_segment_filter,
+    build_segment_order,
+)
 from houselights.events.cards import select_event_cards
 from houselights.events.models import (
-    MAX_EVENT_DURATION,
     PUBLIC_STATUSES,
     Artist,
     Event,
@@ -40,90 +57,57 @@ from houselights.events.models import (
     EventType,
     Venue,
 )
-from houselights.events.queries import build_past_filter, build_upcoming_filter
 
 MAX_TITLE_PREFIX_CANDIDATE_COUNT = 200
-MIN_TITLE_PREFIX_LENGTH = 4
-MAX_UTC_OFFSET = timedelta(days=1)
+STATEMENT_CACHE_SIZE = 256
 
 EventTable = type[Event] | type[EventArtist]
 
 
 @dataclass(frozen=True)
-class EventFilters:
-    """Both dates are inclusive and local to the venue."""
+class StatementVariant:
+    """What changes the SQL: it has one source or condition for each optional parameter."""
 
-    type: EventType | None = None
-    date_from: date | None = None
-    date_to: date | None = None
-
-
-class QualifiedArtist(NamedTuple):
-    """An artist's events whose venue, city or title matches `qualifier`."""
-
-    artist_id: UUID
-    qualifier: SearchTerms
-    city_names: set[str]
-
-
-@dataclass(frozen=True)
-class EventSources:
-    artist_ids: Sequence[UUID] = ()
-    qualified_artists: Sequence[QualifiedArtist] = ()
-    venue_ids: Sequence[UUID] = ()
-    city_names: set[str] = field(default_factory=set)
-    title: SearchTerms | None = None
-
-
-@dataclass(frozen=True)
-class EventRange:
-    """Upcoming events from the soonest, or past events from the latest, after `last_key`."""
-
-    filters: EventFilters
-    now: datetime
-    is_past: bool
-    last_key: tuple[datetime, UUID] | None
-    limit: int
+    segment: Segment
+    parameter_names: frozenset[str]
+    qualified_artist_count: int
 
     def restrict(self, statement: Select[Any], table: EventTable) -> Select[Any]:
         """Filter, order and limit on the columns of `table`, whose index has that order."""
         key = (table.starts_at, EventArtist.event_id if table is EventArtist else Event.id)
-        build_time_filter = build_past_filter if self.is_past else build_upcoming_filter
         statement = statement.where(
             table.status.in_(PUBLIC_STATUSES),
-            build_time_filter(self.now, table),
-            *build_filter_conditions(self.filters, table),
+            build_segment_filter(self.segment, table),
+            *build_filter_conditions(self.parameter_names, table),
         )
-        if self.last_key is not None:
-            row_key = tuple_(*key)
-            is_next = row_key < self.last_key if self.is_past else row_key > self.last_key
-            statement = statement.where(is_next)
-        return self.sort(statement, *key)
+        if "last_event_id" in self.parameter_names:
+            statement = statement.where(build_after_last_event_filter(self.segment, key))
+        return self.sort(statement, key)
 
-    def sort(self, statement: Select[Any], *key: Any) -> Select[Any]:
-        order = [column.desc() if self.is_past else column for column in key]
-        return statement.order_by(*order).limit(self.limit)
+    def sort(self, statement: Select[Any], key: KeyColumns) -> Select[Any]:
+        return statement.order_by(*build_segment_order(self.segment, key)).limit(FETCH_LIMIT)
 
 
-def build_filter_conditions(filters: EventFilters, table: EventTable) -> list[ColumnElement[bool]]:
+def build_filter_conditions(
+    parameter_names: frozenset[str], table: EventTable
+) -> list[ColumnElement[bool]]:
     """A festival matches on each of its days, and a concert on the day that it starts."""
     conditions = []
-    if filters.type is not None:
-        conditions.append(Event.type == filters.type)
-    if filters.date_from is not None:
+    if "event_type" in parameter_names:
+        conditions.append(Event.type == bindparam("event_type"))
+    if "date_from" in parameter_names:
         last_instant = case(
             (Event.type == EventType.FESTIVAL, Event.ends_at - timedelta(seconds=1)),
             else_=Event.starts_at,
         )
-        midnight = datetime.combine(filters.date_from, time.min, UTC)
         conditions += [
-            table.starts_at >= midnight - MAX_UTC_OFFSET - MAX_EVENT_DURATION,
-            build_local_date(last_instant) >= filters.date_from,
+            table.starts_at >= bindparam("min_starts_at"),
+            build_local_date(last_instant) >= bindparam("date_from"),
         ]
-    if filters.date_to is not None:
+    if "date_to" in parameter_names:
         conditions += [
-            table.starts_at <= datetime.combine(filters.date_to, time.max, UTC) + MAX_UTC_OFFSET,
-            build_local_date(Event.starts_at) <= filters.date_to,
+            table.starts_at <= bindparam("max_starts_at"),
+            build_local_date(Event.starts_at) <= bindparam("date_to"),
         ]
     return conditions
 
@@ -132,89 +116,102 @@ def build_local_date(timestamp: Any) -> ColumnElement[date]:
     return cast(func.timezone(Event.time_zone, timestamp), Date)
 
 
-def select_artist_events(event_range: EventRange, artist_id: Any) -> Select[Any]:
+def build_in_array_filter(column: QueryableAttribute[Any], array_name: str) -> ColumnElement[bool]:
+    return column == any_(bindparam(array_name, type_=ARRAY(column.type)))
+
+
+def select_artist_events(variant: StatementVariant, artist_id: Any) -> Select[Any]:
     statement = (
         select(EventArtist.event_id.label("id"), EventArtist.starts_at)
         .join(Event, Event.id == EventArtist.event_id)
         .where(EventArtist.artist_id == artist_id)
     )
-    return event_range.restrict(statement, EventArtist)
+    return variant.restrict(statement, EventArtist)
 
 
-def select_by_artists(event_range: EventRange, artist_ids: Sequence[UUID]) -> Select[Any]:
-    events = select_artist_events(event_range, Artist.id).correlate(Artist).lateral()
-    return select(events).select_from(Artist).join(events, true()).where(Artist.id.in_(artist_ids))
+def select_by_artists(variant: StatementVariant) -> Select[Any]:
+    events = select_artist_events(variant, Artist.id).correlate(Artist).lateral()
+    is_source = build_in_array_filter(Artist.id, "artist_ids")
+    return select(events).select_from(Artist).join(events, true()).where(is_source)
 
 
-def select_by_qualified_artist(event_range: EventRange, artist: QualifiedArtist) -> Select[Any]:
-    description = func.concat_ws(" ", Venue.search_name, Venue.city_search_name, Event.search_name)
-    has_keywords = and_(
-        true(), *(build_word_prefix_filter(description, word) for word in artist.qualifier.keywords)
-    )
+def select_by_qualified_artist(variant: StatementVariant, index: int) -> Select[Any]:
+    words = func.concat_ws(" ", "", Venue.search_name, Venue.city_search_name, Event.search_name)
+    patterns = bindparam(f"qualified_{index}_patterns", type_=ARRAY(Text))
+    is_in_city = build_in_array_filter(Venue.city_search_name, f"qualified_{index}_cities")
     return (
-        select_artist_events(event_range, artist.artist_id)
+        select_artist_events(variant, bindparam(f"qualified_{index}_id"))
         .join(Venue, Venue.id == Event.venue_id)
-        .where(or_(has_keywords, Venue.city_search_name.in_(artist.city_names)))
+        .where(or_(words.like(all_(patterns)), is_in_city))
     )
 
 
-def select_events(event_range: EventRange, condition: ColumnElement[bool]) -> Select[Any]:
-    return event_range.restrict(select(Event.id, Event.starts_at).where(condition), Event)
+def select_events(variant: StatementVariant, condition: ColumnElement[bool]) -> Select[Any]:
+    return variant.restrict(select(Event.id, Event.starts_at).where(condition), Event)
 
 
-def select_by_venues(event_range: EventRange, venue_ids: Sequence[UUID]) -> Select[Any]:
-    events = select_events(event_range, Event.venue_id == Venue.id).correlate(Venue).lateral()
-    return select(events).select_from(Venue).join(events, true()).where(Venue.id.in_(venue_ids))
+def select_by_venues(variant: StatementVariant) -> Select[Any]:
+    events = select_events(variant, Event.venue_id == Venue.id).correlate(Venue).lateral()
+    is_source = build_in_array_filter(Venue.id, "venue_ids")
+    return select(events).select_from(Venue).join(events, true()).where(is_source)
 
 
-def select_by_cities(event_range: EventRange, city_names: set[str]) -> Select[Any]:
-    venue_ids = select(Venue.id).where(Venue.city_search_name.in_(city_names))
-    return select_events(event_range, Event.venue_id.in_(venue_ids))
+def select_by_cities(variant: StatementVariant) -> Select[Any]:
+    venue_ids = select(Venue.id).where(build_in_array_filter(Venue.city_search_name, "city_names"))
+    return select_events(variant, Event.venue_id.in_(venue_ids))
 
 
-def select_by_title(event_range: EventRange, title: SearchTerms) -> list[Select[Any]]:
-    """Match whole words anywhere, and an unfinished word at the start of a title.
+def select_by_title_words(variant: StatementVariant) -> Select[Any]:
+    title_query = bindparam("title_query", type_=Text)
+    return select_events(variant, build_word_filter(EVENT_WORDS, title_query))
 
-    A prefix tsquery is avoided: the planner overestimates it and scans every event by date.
-    """
-    selects = []
-    if any(not word.isdigit() for word in title.keywords):
-        has_words = build_word_filter(EVENT_WORDS, title.keywords, is_last_word_prefix=False)
-        selects.append(select_events(event_range, has_words))
-    if len(title.text) >= MIN_TITLE_PREFIX_LENGTH:
-        candidate_ids = (
-            select(Event.id)
-            .where(Event.search_name.startswith(title.text, autoescape=True))
-            .limit(MAX_TITLE_PREFIX_CANDIDATE_COUNT)
-            .correlate(None)
-        )
-        selects.append(select_events(event_range, Event.id.in_(candidate_ids)))
-    return selects
+
+def select_by_title_prefix(variant: StatementVariant) -> Select[Any]:
+    candidate_ids = (
+        select(Event.id)
+        .where(Event.search_name.like(bindparam("title_pattern")))
+        .limit(MAX_TITLE_PREFIX_CANDIDATE_COUNT)
+        .correlate(None)
+    )
+    return select_events(variant, Event.id.in_(candidate_ids))
+
+
+SOURCE_SELECTORS_BY_PARAMETER = {
+    "artist_ids": select_by_artists,
+    "venue_ids": select_by_venues,
+    "city_names": select_by_cities,
+    "title_query": select_by_title_words,
+    "title_pattern": select_by_title_prefix,
+}
+
+
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
+def select_matching_cards(variant: StatementVariant) -> Select[Any]:
+    selects = [
+        select_by_qualified_artist(variant, index)
+        for index in range(variant.qualified_artist_count)
+    ]
+    for parameter_name, select_source in SOURCE_SELECTORS_BY_PARAMETER.items():
+        if parameter_name in variant.parameter_names:
+            selects.append(select_source(variant))
+    matches = union_all(*selects).subquery()
+    page = variant.sort(select(matches).distinct(), (matches.c.starts_at, matches.c.id)).subquery()
+    is_past = literal(variant.segment is Segment.PAST).label("is_past")
+    cards = select_event_cards().add_columns(is_past).join(page, page.c.id == Event.id)
+    return variant.sort(cards, (page.c.starts_at, page.c.id))
 
 
 async def find_events(
     db_session: AsyncSession, sources: EventSources, event_range: EventRange
 ) -> Sequence[Row[Any]]:
     """Return event card rows with `is_past`, in the order of `event_range`."""
-    selects = [
-        select_by_qualified_artist(event_range, artist) for artist in sources.qualified_artists
-    ]
-    if sources.artist_ids:
-        selects.append(select_by_artists(event_range, sources.artist_ids))
-    if sources.venue_ids:
-        selects.append(select_by_venues(event_range, sources.venue_ids))
-    if sources.city_names:
-        selects.append(select_by_cities(event_range, sources.city_names))
-    if sources.title is not None:
-        selects += select_by_title(event_range, sources.title)
-    if not selects:
+    source_parameters = bind_sources(sources)
+    if not source_parameters:
         return []
-
-    matches = union_all(*selects).subquery()
-    page = event_range.sort(
-        select(matches).distinct(), matches.c.starts_at, matches.c.id
-    ).subquery()
-    is_past = literal(event_range.is_past).label("is_past")
-    cards = select_event_cards().add_columns(is_past).join(page, page.c.id == Event.id)
-    result = await db_session.execute(event_range.sort(cards, page.c.starts_at, page.c.id))
-    return result.all()
+    parameters = source_parameters | bind_range(event_range)
+    variant = StatementVariant(
+        Segment.PAST if event_range.is_past else Segment.UPCOMING,
+        frozenset(parameters),
+        len(sources.qualified_artists),
+    )
+    return await fetch_rows(db_session, select_matching_cards(variant), parameters)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from houselights.cities import service as cities_service
 from houselights.core.text import normalize_name
 from houselights.discovery import search_name_queries as name_queries
-from houselights.discovery.search_event_queries import EventSources, QualifiedArtist
+from houselights.discovery.search_event_criteria import EventSources, QualifiedArtist
 from houselights.discovery.search_name_queries import Rows
 from houselights.discovery.search_terms import SearchTerms
 from houselights.events.models import Artist, Venue

@@ -6,7 +6,7 @@ from houselights.context import Context, CurrentTime, DatabaseSession
 from houselights.core.errors import InvalidRequestError
 from houselights.core.pagination import Page, PageQuery
 from houselights.discovery import search_service
-from houselights.discovery.search_event_queries import EventFilters
+from houselights.discovery.search_event_criteria import EventFilters
 from houselights.discovery.search_schemas import FilterDate, SearchQuery, SearchResults
 from houselights.events.models import EventType
 from houselights.events.schemas import ArtistCard, EventCard, VenueSummary

@@ -7,14 +7,11 @@ from uuid import UUID
 from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from houselights.core.database import map_row
 from houselights.core.pagination import InvalidCursorError, Page, PageRequest, build_page
 from houselights.discovery import search_matches, search_name_queries
-from houselights.discovery.search_event_queries import (
-    EventFilters,
-    EventRange,
-    EventSources,
-    find_events,
-)
+from houselights.discovery.search_event_criteria import EventFilters, EventRange, EventSources
+from houselights.discovery.search_event_queries import find_events
 from houselights.discovery.search_matches import Matches
 from houselights.discovery.search_name_queries import Rows
 from houselights.discovery.search_schemas import SearchResults
@@ -86,7 +83,7 @@ async def search_venues(
     rows = await search_name_queries.find_venues(
         db_session, terms, search_matches.list_city_names(terms), offset + page_request.fetch_limit
     ) or await search_matches.find_similar_rows(db_session, Venue, terms)
-    return slice_page(rows, page_request, VenueSummary.model_validate)
+    return slice_page(rows, page_request, lambda row: VenueSummary.model_validate(map_row(row)))
 
 
 def decode_offset(page_request: PageRequest) -> int:

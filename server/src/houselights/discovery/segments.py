@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, tuple_
 
 from houselights.discovery.schemas import Segment
 from houselights.events.models import Event, EventArtist
@@ -15,7 +15,6 @@ KeyColumns = tuple[SQLColumnExpression[datetime], SQLColumnExpression[UUID]]
 
 # Building a list's statement costs more than running it, so each is built once with these.
 NOW = bindparam("now", type_=Event.starts_at.type)
-FETCH_LIMIT = bindparam("fetch_limit", type_=Integer)
 LAST_EVENT_KEY = tuple_(
     bindparam("last_starts_at", type_=Event.starts_at.type),
     bindparam("last_event_id", type_=Event.id.type),

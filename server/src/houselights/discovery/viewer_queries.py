@@ -4,11 +4,21 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, and_, exists, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    Select,
+    SQLColumnExpression,
+    and_,
+    exists,
+    func,
+    or_,
+    select,
+)
 
 from houselights.attendance.models import SelfReportedAttendance
 from houselights.checkins.models import CheckIn
-from houselights.discovery.schemas import ViewerEventCard
+from houselights.discovery.schemas import EventViewerState, ViewerEventCard
 from houselights.discovery.segments import NOW
 from houselights.events.cards import build_event_card_fields, select_event_cards
 from houselights.events.geofence import WINDOW_MARGIN
@@ -17,11 +27,13 @@ from houselights.events.queries import VIEWER_ID, Viewer
 from houselights.favorites.models import Follow
 from houselights.favorites.queries import build_saved_filter
 
-Id = UUID | SQLColumnExpression[UUID]
-Time = datetime | ColumnElement[datetime]
+IdOperand = UUID | SQLColumnExpression[UUID]
+TimeOperand = datetime | ColumnElement[datetime]
+
+VIEWER_FIELD_NAMES = tuple(EventViewerState.model_fields)
 
 
-def select_checkin_method(user_id: Id, event_id: Id) -> Select[Any]:
+def select_checkin_method(user_id: IdOperand, event_id: IdOperand) -> Select[Any]:
     return (
         select(CheckIn.method)
         .where(CheckIn.user_id == user_id, CheckIn.event_id == event_id)
@@ -29,7 +41,7 @@ def select_checkin_method(user_id: Id, event_id: Id) -> Select[Any]:
     )
 
 
-def build_self_reported_filter(user_id: Id, event_id: Id) -> ColumnElement[bool]:
+def build_self_reported_filter(user_id: IdOperand, event_id: IdOperand) -> ColumnElement[bool]:
     return (
         exists()
         .where(SelfReportedAttendance.user_id == user_id)
@@ -39,19 +51,22 @@ def build_self_reported_filter(user_id: Id, event_id: Id) -> ColumnElement[bool]
 
 
 def build_unattended_filter(
-    user_id: Id, now: Time, table: type[Event] | type[EventArtist]
+    user_id: IdOperand, now: TimeOperand, table: type[Event] | type[EventArtist]
 ) -> ColumnElement[bool]:
     """Match published events whose window has closed without the member attending."""
     event_id = Event.id if table is Event else EventArtist.event_id
     return and_(
         table.status == EventStatus.PUBLISHED,
         table.ends_at < now - WINDOW_MARGIN,
-        ~select_checkin_method(user_id, event_id).exists(),
-        ~build_self_reported_filter(user_id, event_id),
+        # Two NOT EXISTS would become anti-joins, which can read an artist's whole history.
+        ~or_(
+            select_checkin_method(user_id, event_id).exists(),
+            build_self_reported_filter(user_id, event_id),
+        ),
     )
 
 
-def build_missed_filter(user_id: Id, now: Time) -> ColumnElement[bool]:
+def build_missed_filter(user_id: IdOperand, now: TimeOperand) -> ColumnElement[bool]:
     """Match the unattended `event` rows that have a followed artist on the bill."""
     # For EXISTS, PostgreSQL can choose to hash every event of every followed artist.
     followed_artist_count = (
@@ -79,8 +94,11 @@ def select_viewer_event_cards(has_viewer: bool) -> Select[Any]:
 def build_viewer_event_fields(
     row: Row[Any], viewer: Viewer | None, public_url: str
 ) -> dict[str, Any]:
-    # EventViewerState reads its fields from the row's attributes.
-    return {**build_event_card_fields(row, public_url), "viewer": None if viewer is None else row}
+    fields = build_event_card_fields(row, public_url)
+    fields["viewer"] = None
+    if viewer is not None:
+        fields["viewer"] = {name: getattr(row, name) for name in VIEWER_FIELD_NAMES}
+    return fields
 
 
 def build_viewer_event_card(

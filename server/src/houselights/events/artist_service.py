@@ -110,7 +110,7 @@ async def get_artist_ids_by_spotify_id(
 async def find_or_create_spotify_artists(
     db_session: AsyncSession, names_by_spotify_id: Mapping[str, str]
 ) -> list[UUID]:
-    """Match by Spotify ID, then by an unambiguous normalised name, else create the artist."""
+    """Return an artist per Spotify ID: the linked one, an unambiguous namesake or a new one."""
     known_ids = await get_artist_ids_by_spotify_id(db_session, names_by_spotify_id)
     new_names = {key: name for key, name in names_by_spotify_id.items() if key not in known_ids}
     candidates_by_name = await find_artists_by_name(db_session, new_names.values())

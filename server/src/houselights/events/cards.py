@@ -93,13 +93,18 @@ def build_artist_picture(artist: ArtistRow | Row[Any], public_url: str) -> Pictu
     return None
 
 
+def build_artist_card_fields(row: Row[Any], public_url: str) -> dict[str, Any]:
+    """Return the input of `ArtistCard`, for response models that extend it."""
+    return {
+        "id": row.id,
+        "name": row.name,
+        "disambiguation": row.disambiguation,
+        "picture": build_artist_picture(row, public_url),
+    }
+
+
 def build_artist_card(row: Row[Any], public_url: str) -> ArtistCard:
-    return ArtistCard(
-        id=row.id,
-        name=row.name,
-        disambiguation=row.disambiguation,
-        picture=build_artist_picture(row, public_url),
-    )
+    return ArtistCard.model_validate(build_artist_card_fields(row, public_url))
 
 
 def build_event_card_fields(row: Row[Any], public_url: str) -> dict[str, Any]:

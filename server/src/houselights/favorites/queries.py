@@ -16,7 +16,7 @@ def build_saved_filter(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[boo
     )
 
 
-def build_followed_filter(user_id: UUID) -> ColumnElement[bool]:
+def build_followed_filter(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     """Match the `artist` rows that the member follows."""
     return (
         exists().where(Follow.user_id == user_id, Follow.artist_id == Artist.id).correlate(Artist)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import aliased
 from houselights.accounts.models import User
 from houselights.accounts.queries import IS_RANKED_USER, build_not_blocked_filter
 from houselights.checkins.models import CheckIn
+from houselights.core.keyset import KeysetQuery
 from houselights.events.cards import select_artist_cards
 from houselights.events.models import Artist, EventArtist, EventStatus
 from houselights.leaderboards.models import ArtistRanking
@@ -16,12 +17,12 @@ from houselights.scoring.queries import build_active_user_filter, build_higher_s
 RANKING_PERIOD = timedelta(days=90)
 
 # Built once, because building these statements costs more than running them.
-SELECT_RANKED_ARTISTS = (
+RANKED_ARTISTS = KeysetQuery(
     select_artist_cards()
     .add_columns(ArtistRanking.rank, ArtistRanking.checkin_count)
-    .join(ArtistRanking, ArtistRanking.artist_id == Artist.id)
-    .order_by(ArtistRanking.rank, ArtistRanking.artist_id)
-    .limit(bindparam("limit"))
+    .join(ArtistRanking, ArtistRanking.artist_id == Artist.id),
+    ArtistRanking.rank,
+    ArtistRanking.artist_id,
 )
 
 SELECT_ARTIST = (
@@ -30,7 +31,7 @@ SELECT_ARTIST = (
 
 _viewer_id = bindparam("viewer_id", type_=User.id.type)
 
-SELECT_RANKED_FANS = (
+RANKED_FANS = KeysetQuery(
     select(
         FanScore.user_id,
         FanScore.points,
@@ -38,9 +39,10 @@ SELECT_RANKED_FANS = (
         build_not_blocked_filter(_viewer_id, FanScore.user_id).label("is_visible"),
     )
     .join(User, and_(User.id == FanScore.user_id, IS_RANKED_USER))
-    .where(FanScore.artist_id == bindparam("artist_id"))
-    .order_by(FanScore.points.desc(), FanScore.user_id.desc())
-    .limit(bindparam("limit"))
+    .where(FanScore.artist_id == bindparam("artist_id")),
+    FanScore.points,
+    FanScore.user_id,
+    is_descending=True,
 )
 
 _own_score = aliased(FanScore)

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.sessions import AuthenticatedUser
+from houselights.core.database import fetch_rows
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.events.cards import build_artist_card
 from houselights.events.errors import ArtistNotFoundError
@@ -23,7 +24,6 @@ from houselights.leaderboards.schemas import (
     RankedFan,
     ViewerStanding,
 )
-from houselights.scoring.models import FanScore
 
 
 class FanCursor(NamedTuple):
@@ -58,12 +58,12 @@ async def refresh_artist_ranking(db_session: AsyncSession, now: datetime) -> Non
 async def list_ranked_artists(
     db_session: AsyncSession, page_request: PageRequest, public_url: str
 ) -> Page[RankedArtist]:
-    statement = queries.SELECT_RANKED_ARTISTS
-    if last_key := page_request.decode_key(tuple[int, UUID]):
-        statement = statement.where(tuple_(ArtistRanking.rank, ArtistRanking.artist_id) > last_key)
-    rows = await db_session.execute(statement, {"limit": page_request.fetch_limit})
+    last_key = page_request.decode_key(tuple[int, UUID])
+    rows = await queries.RANKED_ARTISTS.fetch_rows(
+        db_session, {}, last_key, page_request.fetch_limit
+    )
     return build_page(
-        rows.all(),
+        rows,
         page_request,
         build_item=lambda row: RankedArtist(
             rank=row.rank,
@@ -86,14 +86,14 @@ def assign_ranks(rows: Sequence[Row[Any]], previous: FanCursor | None) -> dict[U
 async def list_ranked_fans(
     db_session: AsyncSession, artist_id: UUID, viewer_id: UUID | None, page_request: PageRequest
 ) -> Page[RankedFan]:
-    statement = queries.SELECT_RANKED_FANS
     last_key = page_request.decode_key(tuple[int, UUID, int, int])
     previous = FanCursor(*last_key) if last_key else None
-    if previous:
-        sort_key = tuple_(FanScore.points, FanScore.user_id)
-        statement = statement.where(sort_key < (previous.points, previous.user_id))
-    parameters = {"artist_id": artist_id, "viewer_id": viewer_id, "limit": page_request.fetch_limit}
-    rows = (await db_session.execute(statement, parameters)).all()
+    rows = await queries.RANKED_FANS.fetch_rows(
+        db_session,
+        {"artist_id": artist_id, "viewer_id": viewer_id},
+        (previous.points, previous.user_id) if previous else None,
+        page_request.fetch_limit,
+    )
 
     cursors = assign_ranks(rows, previous)
     page = build_page(
@@ -116,10 +116,9 @@ async def list_ranked_fans(
 async def get_viewer_standing(
     db_session: AsyncSession, artist_id: UUID, user_id: UUID
 ) -> ViewerStanding:
-    result = await db_session.execute(
-        queries.SELECT_VIEWER_STANDING, {"artist_id": artist_id, "viewer_id": user_id}
+    rows = await fetch_rows(
+        db_session, queries.SELECT_VIEWER_STANDING, {"artist_id": artist_id, "viewer_id": user_id}
     )
-    rows = result.all()
     nearest = rows[0]
     rank = 1 + sum(row.fan_count or 0 for row in rows)
     next_rank = None
@@ -138,13 +137,13 @@ async def get_artist_row(
     db_session: AsyncSession, artist_id: UUID, viewer: AuthenticatedUser | None
 ) -> Row[Any]:
     parameters = {"artist_id": artist_id}
-    row = (await db_session.execute(queries.SELECT_ARTIST, parameters)).one_or_none()
-    if row is not None and not row.is_public:
+    rows = await fetch_rows(db_session, queries.SELECT_ARTIST, parameters)
+    if rows and not rows[0].is_public:
         statement = queries.SELECT_ARTIST.where(build_artist_access_filter(viewer))
-        row = (await db_session.execute(statement, parameters)).one_or_none()
-    if row is None:
+        rows = await fetch_rows(db_session, statement, parameters)
+    if not rows:
         raise ArtistNotFoundError
-    return row
+    return rows[0]
 
 
 async def get_fan_leaderboard(

@@ -1,13 +1,15 @@
 """Lists and counts of a member's own items."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, func, select, true, tuple_, union
+from sqlalchemy import ColumnElement, Row, bindparam, func, select, true, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.core.geo import Position, build_bounding_box_filter, calculate_bounding_box
+from houselights.core.keyset import KeysetQuery
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.events.cards import build_event_card, select_event_cards
 from houselights.events.geofence import build_window_filter
@@ -18,7 +20,7 @@ from houselights.favorites.models import SavedEvent
 from houselights.media.import_queries import build_attended_filter
 from houselights.media.matching import build_start_offset_expression
 from houselights.media.models import MediaItem, MediaKind, MediaVisibility
-from houselights.media.queries import IS_PUBLIC_ITEM, build_gallery_item, select_gallery_items
+from houselights.media.queries import GALLERY_ITEM_SELECT, IS_PUBLIC_ITEM, build_gallery_item
 from houselights.media.schemas import GalleryCounts, GalleryFilter, GalleryItem
 
 SUGGESTION_COUNT = 10
@@ -37,17 +39,19 @@ ITEM_KEY = (MediaItem.sort_time, MediaItem.id)
 EVENT_ITEM_KEY = (MediaItem.event_starts_at, MediaItem.event_id, *ITEM_KEY)
 
 
-async def fetch_descending_rows(
-    db_session: AsyncSession,
-    statement: Select[Any],
-    key_columns: tuple[Any, ...],
-    last_key: tuple[Any, ...] | None,
-    limit: int,
-) -> list[Row[Any]]:
-    if last_key is not None:
-        statement = statement.where(tuple_(*key_columns) < last_key)
-    order = (column.desc() for column in key_columns)
-    return list(await db_session.execute(statement.order_by(*order).limit(limit)))
+@cache
+def build_gallery_query(
+    gallery_filter: GalleryFilter, *, has_event_id: bool, is_matched: bool
+) -> KeysetQuery:
+    statement = GALLERY_ITEM_SELECT.where(
+        MediaItem.user_id == bindparam("user_id"), FILTER_CONDITIONS[gallery_filter]
+    )
+    if has_event_id:
+        statement = statement.where(MediaItem.event_id == bindparam("event_id"))
+    if is_matched:
+        matched_items = statement.where(MediaItem.event_starts_at.is_not(None))
+        return KeysetQuery(matched_items, *EVENT_ITEM_KEY, is_descending=True)
+    return KeysetQuery(statement.where(MediaItem.event_id.is_(None)), *ITEM_KEY, is_descending=True)
 
 
 async def list_gallery_items(
@@ -59,23 +63,20 @@ async def list_gallery_items(
     public_url: str,
 ) -> Page[GalleryItem]:
     """List the items by event, latest event first, and then the Unmatched ones."""
-    statement = select_gallery_items(user_id).where(FILTER_CONDITIONS[gallery_filter])
-    if event_id is not None:
-        statement = statement.where(MediaItem.event_id == event_id)
+    parameters = {"user_id": user_id, "event_id": event_id}
     key = page.decode_key(tuple[datetime | None, UUID | None, datetime, UUID])
     unmatched_key = key[2:] if key and key[1] is None else None
 
-    rows = []
+    rows: list[Row[Any]] = []
     if unmatched_key is None and gallery_filter is not GalleryFilter.UNMATCHED:
-        matched_items = statement.where(MediaItem.event_starts_at.is_not(None))
-        rows += await fetch_descending_rows(
-            db_session, matched_items, EVENT_ITEM_KEY, key, page.fetch_limit
+        query = build_gallery_query(
+            gallery_filter, has_event_id=event_id is not None, is_matched=True
         )
+        rows += await query.fetch_rows(db_session, parameters, key, page.fetch_limit)
     if len(rows) < page.fetch_limit and event_id is None:
-        unmatched_items = statement.where(MediaItem.event_id.is_(None))
-        rows += await fetch_descending_rows(
-            db_session, unmatched_items, ITEM_KEY, unmatched_key, page.fetch_limit - len(rows)
-        )
+        query = build_gallery_query(gallery_filter, has_event_id=False, is_matched=False)
+        missing_count = page.fetch_limit - len(rows)
+        rows += await query.fetch_rows(db_session, parameters, unmatched_key, missing_count)
     return build_page(
         rows,
         page,

@@ -4,13 +4,15 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, select
+from sqlalchemy import ColumnElement, Row, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.models import User
 from houselights.accounts.queries import IS_ACTIVE_USER, build_not_blocked_filter
 from houselights.core.bulk import build_any_filter
+from houselights.core.database import map_row
 from houselights.events.models import Event
+from houselights.events.queries import VIEWER_ID
 from houselights.media.errors import MediaNotFoundError
 from houselights.media.files import MediaVariant
 from houselights.media.models import MediaItem, MediaKind, MediaVisibility
@@ -30,6 +32,7 @@ PREVIEW_COLUMNS = (
     MediaItem.taken_at,
 )
 
+# Takes the parameter `viewer_id`, which is None for a guest.
 PUBLIC_ITEM_SELECT = (
     select(
         *PREVIEW_COLUMNS,
@@ -39,7 +42,7 @@ PUBLIC_ITEM_SELECT = (
         User.display_name,
     )
     .join_from(MediaItem, User, User.id == MediaItem.user_id)
-    .where(IS_VISIBLE_TO_GUESTS)
+    .where(IS_VISIBLE_TO_GUESTS, build_not_blocked_filter(VIEWER_ID, MediaItem.user_id))
 )
 
 GALLERY_ITEM_SELECT = select(
@@ -62,14 +65,6 @@ GALLERY_ITEM_SELECT = select(
 ).outerjoin_from(MediaItem, Event, Event.id == MediaItem.event_id)
 
 
-def select_public_items(viewer_id: UUID | None) -> Select[Any]:
-    return PUBLIC_ITEM_SELECT.where(build_not_blocked_filter(viewer_id, MediaItem.user_id))
-
-
-def select_gallery_items(user_id: UUID) -> Select[Any]:
-    return GALLERY_ITEM_SELECT.where(MediaItem.user_id == user_id)
-
-
 def build_owned_filter(user_id: UUID, media_ids: Collection[UUID]) -> ColumnElement[bool]:
     return and_(MediaItem.user_id == user_id, build_any_filter(MediaItem.id, media_ids))
 
@@ -85,7 +80,7 @@ def build_file_name(media_id: UUID, file_extension: str) -> str:
 def build_preview_fields(row: Row[Any], public_url: str) -> dict[str, Any]:
     """Return the input of `MediaPreview` or a subclass, from a row with PREVIEW_COLUMNS."""
     is_video = row.kind is MediaKind.VIDEO
-    return row._asdict() | {
+    return map_row(row) | {
         "url": build_file_url(row.id, MediaVariant.DISPLAY, public_url),
         "thumbnail_url": build_file_url(row.id, MediaVariant.THUMBNAIL, public_url),
         "video_url": build_file_url(row.id, MediaVariant.VIDEO, public_url) if is_video else None,

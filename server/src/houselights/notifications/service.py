@@ -3,13 +3,15 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, literal, select, tuple_, update
+from sqlalchemy import bindparam, delete, exists, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.models import User
 from houselights.accounts.queries import IS_ACTIVE_USER
 from houselights.core.bulk import build_any_filter
+from houselights.core.database import map_row
+from houselights.core.keyset import KeysetQuery
 from houselights.core.pagination import Page, PageRequest, build_page
 from houselights.notifications.messages import NotificationMessage, build_user_topic
 from houselights.notifications.models import Notification, NotificationKind, NotificationOptOut
@@ -22,6 +24,12 @@ MAX_TITLE_LENGTH = 200
 MAX_BODY_LENGTH = 1_000
 
 INBOX_COLUMNS = [Notification.__table__.c[name] for name in InboxNotification.model_fields]
+INBOX = KeysetQuery(
+    select(*INBOX_COLUMNS).where(Notification.user_id == bindparam("user_id")),
+    Notification.created_at,
+    Notification.id,
+    is_descending=True,
+)
 
 
 @dataclass(frozen=True)
@@ -81,19 +89,14 @@ async def notify_users(
 async def list_notifications(
     db_session: AsyncSession, user_id: UUID, page_request: PageRequest
 ) -> Page[InboxNotification]:
-    statement = (
-        select(*INBOX_COLUMNS)
-        .where(Notification.user_id == user_id)
-        .order_by(Notification.created_at.desc(), Notification.id.desc())
-        .limit(page_request.fetch_limit)
+    last_key = page_request.decode_key(tuple[datetime, UUID])
+    rows = await INBOX.fetch_rows(
+        db_session, {"user_id": user_id}, last_key, page_request.fetch_limit
     )
-    if last_key := page_request.decode_key(tuple[datetime, UUID]):
-        statement = statement.where(tuple_(Notification.created_at, Notification.id) < last_key)
-    rows = await db_session.execute(statement)
     return build_page(
-        rows.all(),
+        rows,
         page_request,
-        build_item=InboxNotification.model_validate,
+        build_item=lambda row: InboxNotification.model_validate(map_row(row)),
         get_key=lambda row: (row.created_at, row.id),
     )
 
