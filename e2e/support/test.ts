@@ -3,8 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 import { DevApi } from './devApi';
 import { Phone } from './phone';
 
-// Chromium logs every refused or failed request, which tests cause on purpose.
-const EXPECTED_MESSAGES = /Failed to load resource|WebSocket/;
+// Chromium logs every refused or failed request, which tests cause on purpose. LegendList
+// warns in development when a screen of short rows needs more containers than it estimated.
+const EXPECTED_MESSAGES = /Failed to load resource|WebSocket|No unused container available/;
 
 export const test = baseTest.extend<{ api: DevApi; phone: Phone }>({
   api: async ({ request }, provide) => provide(new DevApi(request)),

@@ -12,8 +12,8 @@ import {
   MIN_TARGET_SIZE,
   roundedCorners,
   spacing,
-  useThemeColors,
   transparentToTouches,
+  useThemeColors,
 } from '@/theme';
 
 interface OriginControlsProps {
