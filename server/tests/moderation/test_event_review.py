@@ -4,6 +4,7 @@ import pytest
 
 from houselights.core.geo import Position
 from houselights.events.models import EventStatus
+from tests.factories.catalogue import list_entries
 from tests.factories.events import BERLIN, offset_position
 from tests.factories.media_items import build_unique_photo, post_media
 
@@ -38,6 +39,17 @@ def test_approval_publishes_the_event(pending_concert, moderate, guest_client):
     moderate("events", pending_concert.id, "approve")
 
     assert get_status(guest_client, pending_concert) == "published"
+
+
+def test_approval_replaces_another_members_private_event(
+    member_client, other_member, artist, create_private_event, propose_event, moderate
+):
+    create_private_event(date="2019-05-12", artistNames=[artist.name])
+    proposal = propose_event(other_member, startDate="2019-05-12").json()
+
+    moderate("events", proposal["id"], "approve")
+
+    assert [entry["event"]["id"] for entry in list_entries(member_client)] == [proposal["id"]]
 
 
 def test_proposers_points_start_at_approval(

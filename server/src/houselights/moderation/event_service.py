@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.attendance import service as attendance_service
+from houselights.catalogue.private_event_links import link_published_events
 from houselights.checkins import service as checkins_service
 from houselights.discovery import alerts
 from houselights.events import service as events_service
@@ -49,6 +50,7 @@ async def _lock_event(
 
 async def _update_dependents(db_session: AsyncSession, actor: Actor, event: Event) -> None:
     """Bring points, matches and suggestions in line with the event's status and details."""
+    await link_published_events(db_session, [event.id])
     await scoring_service.recompute_event(db_session, event.id)
     await rematch_unmatched_items(db_session, [event.id], actor.now)
     await suggest_duplicates(db_session, Event.id == event.id, actor.now)
