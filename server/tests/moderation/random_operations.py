@@ -114,7 +114,7 @@ def read_activity(execute_sql):
 
 
 def recompute_scores(execute_sql):
-    """Apply the specification's rules to check-ins and media, without the scoring domain."""
+    """Apply the points rules to check-ins and media, without the scoring domain."""
     checkins, item_counts = read_activity(execute_sql)
     is_published = Event.status == EventStatus.PUBLISHED
     published_ids = set(execute_sql(select(Event.id).where(is_published)).scalars())
