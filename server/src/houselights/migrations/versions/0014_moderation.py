@@ -3,7 +3,7 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0015_moderation"
+revision = "0014_moderation"
 down_revision = "0013_discovery"
 
 
