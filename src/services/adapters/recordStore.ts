@@ -6,6 +6,7 @@ const DATABASE_NAME = 'records.db';
 
 const SCHEMA = `
   PRAGMA journal_mode = WAL;
+  PRAGMA user_version = 1;
   CREATE TABLE IF NOT EXISTS record (
     collection TEXT NOT NULL,
     id TEXT NOT NULL,
