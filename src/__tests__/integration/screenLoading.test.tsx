@@ -45,7 +45,7 @@ const RESPONSES = {
 };
 
 /** Each screen, with a text that only a response supplies. */
-const SCREENS: [string, string | RegExp][] = [
+const SCREENS: [string, string][] = [
   ['/', 'Velvet Static'],
   ['/discover', 'Velvet Static'],
   ['/search', 'Velvet Static'],
@@ -58,7 +58,7 @@ const SCREENS: [string, string | RegExp][] = [
   ['/catalogue', 'Velvet Static'],
   ['/gallery', createGalleryItem().event.title],
   ['/saved', 'Velvet Static'],
-  ['/stats', /Velvet Static/],
+  ['/stats', 'Velvet Static'],
 ];
 
 let pendingResponses: (() => void)[] = [];
@@ -109,4 +109,13 @@ describe.each(SCREENS)('%s', (url, text) => {
 
     expect(screen.getAllByText(text)).not.toHaveLength(0);
   });
+});
+
+it('opens a saved event from the cache although no screen has shown it', async () => {
+  await renderApp({ url: '/profile', session: memberSession });
+  await answerRequests();
+
+  await restartApp('/events/event-1');
+
+  expect(screen.getAllByText('Velvet Static')).not.toHaveLength(0);
 });
