@@ -22,7 +22,12 @@ export function CountTiles({ tiles }: CountTilesProps): ReactNode {
             <AppText variant="subtitle" numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </AppText>
-            <AppText variant="footnote" color="secondaryText" align="center">
+            <AppText
+              variant="footnote"
+              color="secondaryText"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {label}
             </AppText>
           </View>
