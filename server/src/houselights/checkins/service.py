@@ -13,6 +13,7 @@ from houselights.checkins import errors, queries
 from houselights.checkins.models import CheckIn, CheckInMethod, CheckInRemoval
 from houselights.checkins.rules import validate_position
 from houselights.checkins.schemas import CheckInRequest, CheckInResponse, HeadlinerStanding
+from houselights.core.database import execute_statement
 from houselights.events import service as events_service
 from houselights.events.geofence import Geofence, build_event_geofence
 from houselights.events.models import Event, EventStatus
@@ -20,7 +21,7 @@ from houselights.scoring import service as scoring_service
 
 OPEN_STATUSES = (EventStatus.PUBLISHED, EventStatus.PENDING)
 
-_INSERT_CHECKIN = insert(CheckIn).execution_options(dml_strategy="raw")
+_INSERT_CHECKIN = insert(CheckIn)
 
 
 def require_open_geofence(event: Event) -> Geofence:
@@ -75,7 +76,7 @@ async def create_location_checkin(
         "attended_at": request.captured_at,
         "created_at": now,
     }
-    await db_session.execute(_INSERT_CHECKIN, checkin_values)
+    await execute_statement(db_session, _INSERT_CHECKIN, checkin_values)
     points_earned = await scoring_service.set_checkin(db_session, user.id, event.id, True)
     standing = await queries.get_standing(db_session, user.id, event.id)
     return CheckInResponse.model_validate(
@@ -110,7 +111,8 @@ async def create_media_checkin(
     )
     if event_starts_at is None:
         return False
-    await db_session.execute(
+    await execute_statement(
+        db_session,
         _INSERT_CHECKIN,
         {
             "user_id": user_id,

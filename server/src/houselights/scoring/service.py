@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts import service as accounts_service
 from houselights.core.bulk import build_any_filter, insert_rows
+from houselights.core.database import execute_statement
 from houselights.events import service as events_service
 from houselights.events.models import PUBLIC_STATUSES, Event, EventStatus
 from houselights.notifications.messages import (
@@ -75,8 +76,8 @@ async def update_contribution(
     db_session: AsyncSession, user_id: UUID, event_id: UUID, **changes: Any
 ) -> int:
     """Set fields of the `Contribution` and return the change in the member's points."""
-    result = await db_session.execute(
-        _SELECT_CONTRIBUTION, {"user_id": user_id, "event_id": event_id}
+    result = await execute_statement(
+        db_session, _SELECT_CONTRIBUTION, {"user_id": user_id, "event_id": event_id}
     )
     status, has_checkin, public_media_count = result.one()
     previous = Contribution(has_checkin or False, public_media_count or 0)
@@ -86,7 +87,8 @@ async def update_contribution(
 
     is_published = status is EventStatus.PUBLISHED
     fan_points_delta = current.fan_points - previous.fan_points if is_published else 0
-    await db_session.execute(
+    await execute_statement(
+        db_session,
         _SAVE_CONTRIBUTION,
         {
             **build_score_values(user_id, event_id, current),
