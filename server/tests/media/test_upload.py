@@ -60,6 +60,12 @@ def test_uploaded_item_is_private(member_client, live_concert):
     assert upload_photo(member_client, live_concert)["visibility"] == "private"
 
 
+def test_photo_dated_in_the_future_creates_no_checkin(member_client, upcoming_concert):
+    upload_photo(member_client, upcoming_concert)
+
+    assert member_client.get("/me").json()["checkinCount"] == 0
+
+
 def test_video_has_its_measured_duration(member_client):
     item = post_media(member_client, build_video(duration_s=2)).json()
 

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from houselights.accounts.service import lock_users
+from houselights.checkins.rules import MAX_CLOCK_SKEW
 from houselights.checkins.service import create_media_checkin
 from houselights.core.geo import Position
 from houselights.events.errors import VenueNotFoundError
@@ -50,7 +51,9 @@ async def apply_match(
         )
         .returning(MediaItem.user_id, MediaItem.taken_at)
     )
-    if item := result.first():
+    item = result.first()
+    # A capture time in the future proves no attendance.
+    if item and item.taken_at <= now + MAX_CLOCK_SKEW:
         await create_media_checkin(
             db_session,
             item.user_id,
