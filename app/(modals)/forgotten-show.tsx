@@ -1,1 +1,1 @@
-export { ForgottenShowScreen as default } from '@/screens/ForgottenShowScreen';
+export { AssetClusterScreen as default } from '@/screens/AssetClusterScreen';

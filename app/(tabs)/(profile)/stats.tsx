@@ -1,1 +1,1 @@
-export { StatsScreen as default } from '@/screens/StatsScreen';
+export { CatalogueStatsScreen as default } from '@/screens/CatalogueStatsScreen';

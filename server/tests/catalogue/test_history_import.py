@@ -161,6 +161,15 @@ def test_past_imports_are_listed(member_client, import_rows):
     assert (item["fileName"], item["addedEventCount"]) == ("shows.csv", 1)
 
 
+def test_percent_encoded_file_name_is_decoded(member_client):
+    files = {"file": ("My%20shows.csv", b"date,artist\n2019-03-04,U2")}
+    member_client.post("/history-imports/commit", files=files)
+
+    [item] = member_client.get("/history-imports").json()["items"]
+
+    assert item["fileName"] == "My shows.csv"
+
+
 def test_undo_removes_events_and_their_venues(member_client, import_rows, execute_sql):
     import_id = import_rows("2019-03-04,MØ,Kitchen,Berlin,Loud")
 

@@ -32,7 +32,7 @@ function CatalogueArtistCell({
   const headers = useAuthorizationHeaders();
   const countText = t('catalogue.showCount', { count: artist.eventCount });
 
-  function openShows(): void {
+  function openEvents(): void {
     const params = { artistId: artist.id, title: artist.name, isPublic: String(artist.isPublic) };
     router.push({ pathname: '/catalogue/shows', params });
   }
@@ -40,7 +40,7 @@ function CatalogueArtistCell({
   return (
     <Touchable
       aria-label={[artist.name, artist.disambiguation, countText].filter(Boolean).join(', ')}
-      onPress={openShows}
+      onPress={openEvents}
       style={{ width: size }}
     >
       <View style={styles.picture}>

@@ -31,7 +31,7 @@ export function useLocateAction(origin: DiscoverOrigin): LocateAction {
     }
   }
 
-  async function locate(): Promise<void> {
+  async function updateOrigin(): Promise<void> {
     setRequestCount(requestCount + 1);
     setIsLocating(true);
     const problem = await origin.selectDevicePosition();
@@ -43,5 +43,5 @@ export function useLocateAction(origin: DiscoverOrigin): LocateAction {
     }
   }
 
-  return { locate: () => void locate(), isLocating, requestCount };
+  return { locate: () => void updateOrigin(), isLocating, requestCount };
 }

@@ -11,8 +11,8 @@ import { joinDetails } from '@/utils/text';
 
 export function PreviewEventRow({ event }: { event: HistoryPreviewEvent }): ReactNode {
   const { t } = useTranslation();
-  const otherActs = joinDetails(event.artistNames.filter((name) => name !== event.title));
-  const details = [otherActs, joinDetails([event.venueName, event.location])].filter(Boolean);
+  const otherArtists = joinDetails(event.artistNames.filter((name) => name !== event.title));
+  const details = [otherArtists, joinDetails([event.venueName, event.location])].filter(Boolean);
 
   return (
     <View accessible style={styles.row}>

@@ -1,1 +1,1 @@
-export { CatalogueShowsScreen as default } from '@/screens/CatalogueShowsScreen';
+export { CatalogueEventsScreen as default } from '@/screens/CatalogueEventsScreen';

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/screens/SettingsScreen';
+export { AccountSettingsScreen as default } from '@/screens/AccountSettingsScreen';

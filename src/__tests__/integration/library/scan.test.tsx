@@ -44,7 +44,7 @@ async function startScan() {
   await pressButton('Find my concerts');
 }
 
-async function importShow() {
+async function importEvent() {
   await startScan();
   await pressButton('Add 1 show');
   await advanceTime(1000);
@@ -64,7 +64,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('privacy', () => {
   it('sends no bytes, exact time or exact position of a photo that matches no show', async () => {
-    await importShow();
+    await importEvent();
 
     const traffic = JSON.stringify(fakeApi.requests);
     expect(listUploadedFiles()).toEqual(['file:concert']);
@@ -103,7 +103,7 @@ describe('review', () => {
   });
 
   it('uploads a match with its time and position and leaves the event to the server', async () => {
-    await importShow();
+    await importEvent();
 
     expect(listUploadBodies()).toEqual([
       {
@@ -138,7 +138,7 @@ describe('review', () => {
   });
 
   it('does not offer an imported photo again, so a deleted item stays deleted', async () => {
-    await importShow();
+    await importEvent();
 
     await scanAgain();
 
@@ -150,7 +150,7 @@ describe('review', () => {
       items: [{ status: 'deleted', mediaId: null, eventId: null }],
     });
 
-    await importShow();
+    await importEvent();
 
     expect(fakeApi.getRequests('POST /media/checksums')).toHaveLength(1);
     expect(listUploadedFiles()).toEqual([]);
@@ -207,7 +207,7 @@ describe('progress', () => {
 
 describe('scan index', () => {
   it('reads only the new asset on a rescan', async () => {
-    await importShow();
+    await importEvent();
     const getPosition = jest.spyOn(fakeMediaLibrary, 'getPosition');
     addFakeAssets([createAsset('new')]);
 

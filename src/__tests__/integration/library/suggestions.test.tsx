@@ -100,7 +100,7 @@ describe('forgotten shows', () => {
     await pressButton(/^5 photos on 12 May 2019/);
   }
 
-  async function nameShow() {
+  async function nameEvent() {
     await user.type(await screen.findByLabelText('Artist'), 'Glass Harbour');
     await pressButton('Add to Catalogue');
     await advanceTime(1000);
@@ -120,7 +120,7 @@ describe('forgotten shows', () => {
   it('records a private show with the date and the nearest city', async () => {
     await openCluster();
 
-    await nameShow();
+    await nameEvent();
 
     expect(fakeApi.getRequests('POST /private-events')).toMatchObject([
       { body: { date: '2019-05-12', artistNames: ['Glass Harbour'], location: 'Berlin, DE' } },
@@ -132,7 +132,7 @@ describe('forgotten shows', () => {
     const [firstPhoto] = await screen.findAllByRole('checkbox', { name: /^Photo/ });
 
     await user.press(firstPhoto);
-    await nameShow();
+    await nameEvent();
 
     expect(listUploadedFiles()).toEqual([1, 2, 3, 4].map((index) => `file:evening-${index}`));
   });
@@ -150,7 +150,7 @@ describe('forgotten shows', () => {
     fakeApi.reject('POST /private-events', 422, 'invalid_request', 'That name is too long.');
     await openCluster();
 
-    await nameShow();
+    await nameEvent();
 
     expect(screen.getByText('That name is too long.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Artist')).toHaveDisplayValue('Glass Harbour');

@@ -40,7 +40,7 @@ async function chooseAllPhotos() {
   await pickAllAssets();
 }
 
-async function importScannedShow() {
+async function importScannedEvent() {
   await renderApp({ url: '/import', session: memberSession });
   await pressButton('Find my concerts');
   await pressButton('Add 1 show');
@@ -141,7 +141,7 @@ describe('network', () => {
 
   it('holds a scan’s uploads until there is Wi-Fi', async () => {
     useFakeNetworkStore.setState({ connection: 'cellular' });
-    await importScannedShow();
+    await importScannedEvent();
     expect(listUploadedFiles()).toEqual([]);
 
     await setConnection('wifi');
@@ -151,7 +151,7 @@ describe('network', () => {
 
   it('sends held uploads on Upload now', async () => {
     useFakeNetworkStore.setState({ connection: 'cellular' });
-    await importScannedShow();
+    await importScannedEvent();
 
     await pressButton('Upload now');
     await advanceTime(100);

@@ -9,7 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
 import { ScreenList } from '@/components/ScreenList';
-import { findShowsOnDate } from '@/features/library/forgottenShows';
+import { findEventsOnDate } from '@/features/library/clusterEvents';
 import { useLibraryPermission } from '@/features/library/libraryPermission';
 import { repeatScan, useScanStore } from '@/features/library/scan/scanSession';
 import { useChoosePhotos } from '@/features/library/useChoosePhotos';
@@ -108,7 +108,7 @@ export function ScanResults(): ReactNode {
 
   // A cluster on the date of a show in the Catalogue is almost certainly that show.
   const pairedClusters = new Set(
-    clusters.filter((cluster) => findShowsOnDate(cluster, catalogueDates).length > 0),
+    clusters.filter((cluster) => findEventsOnDate(cluster, catalogueDates).length > 0),
   );
   const sortedClusters = [
     ...pairedClusters,

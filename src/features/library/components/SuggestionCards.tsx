@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CatalogueDate } from '@/api/generated';
 import { AppIcon } from '@/components/AppIcon';
 import { formatAssetCount } from '@/features/library/assetText';
-import { findShowsOnDate } from '@/features/library/forgottenShows';
+import { findEventsOnDate } from '@/features/library/clusterEvents';
 import type { AssetCluster } from '@/features/library/scan/assetClusters';
 import type { UnlocatedAssetGroup } from '@/features/library/scan/unlocatedAssets';
 import { formatInstant } from '@/utils/dates';
@@ -44,7 +44,7 @@ interface ClusterCardProps {
 export function ClusterCard({ cluster, catalogueDates }: ClusterCardProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const [pairedShow] = findShowsOnDate(cluster, catalogueDates);
+  const [pairedEvent] = findEventsOnDate(cluster, catalogueDates);
 
   return (
     <AssetGroupCard
@@ -54,8 +54,8 @@ export function ClusterCard({ cluster, catalogueDates }: ClusterCardProps): Reac
         date: formatInstant(cluster.date, 'date', 'UTC'),
       })}
       details={
-        pairedShow
-          ? t('library.suggestions.pairedQuestion', { title: pairedShow.title })
+        pairedEvent
+          ? t('library.suggestions.pairedQuestion', { title: pairedEvent.title })
           : t('library.suggestions.whoPlayed')
       }
       assets={cluster.assets}

@@ -1,3 +1,5 @@
+from urllib.parse import unquote
+
 """The server keeps no file: the app sends it for each preview and again to commit."""
 
 from datetime import datetime, timedelta
@@ -65,7 +67,9 @@ async def commit_history_import(
     history, events = await load_form(form, now)
     if history.missing_input is not None:
         raise IncompleteHistoryImportError
-    file_name = "".join(filter(str.isprintable, form.file.filename or ""))[:MAX_FILE_NAME_LENGTH]
+    # React Native percent-encodes the file name of a multipart part.
+    decoded_name = unquote(form.file.filename or "")
+    file_name = "".join(filter(str.isprintable, decoded_name))[:MAX_FILE_NAME_LENGTH]
     return await service.commit_import(db_session, user.id, file_name, events, now)
 
 

@@ -14,7 +14,7 @@ import { UserBoundary } from '@/features/settings/UserBoundary';
 import { SpotifySettings } from '@/features/spotify/SpotifySettings';
 import { useSession } from '@/stores/sessionStore';
 
-export function SettingsScreen(): ReactNode {
+export function AccountSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const session = useSession();

@@ -11,7 +11,7 @@ import { SheetTitle } from '@/components/SheetContent';
 import { useCloseScreen } from '@/components/useCloseScreen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { formatAssetCount } from '@/features/library/assetText';
-import { createShowForCluster } from '@/features/library/forgottenShows';
+import { createEventForCluster } from '@/features/library/clusterEvents';
 import type { AssetCluster } from '@/features/library/scan/assetClusters';
 import { acceptSuggestion, dismissSuggestion } from '@/features/library/scan/suggestions';
 import { useAssetSelection } from '@/features/library/useAssetSelection';
@@ -22,24 +22,24 @@ import { formatInstant } from '@/utils/dates';
 import { FloatingAction } from './FloatingAction';
 import { SuggestionReview } from './SuggestionReview';
 
-const showSchema = z.object({
+const eventSchema = z.object({
   artistName: z.string().trim().min(1, i18n.t('library.forgottenShow.artistRequired')),
   venueName: z.string().trim(),
 });
 
-interface ForgottenShowFormProps {
+interface AssetClusterFormProps {
   cluster: AssetCluster;
   /** The member's shows on the cluster's date. */
-  pairedShows: CatalogueDate[];
+  pairedEvents: CatalogueDate[];
 }
 
-export function ForgottenShowForm({ cluster, pairedShows }: ForgottenShowFormProps): ReactNode {
+export function AssetClusterForm({ cluster, pairedEvents }: AssetClusterFormProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const selection = useAssetSelection(cluster.assets);
-  const [pairedShow, setPairedShow] = useState(pairedShows.at(0));
+  const [pairedEvent, setPairedEvent] = useState(pairedEvents.at(0));
   const form = useForm({
-    resolver: zodResolver(showSchema),
+    resolver: zodResolver(eventSchema),
     defaultValues: { artistName: '', venueName: '' },
   });
   const allowClose = useDiscardGuard(form.formState.isDirty);
@@ -47,9 +47,9 @@ export function ForgottenShowForm({ cluster, pairedShows }: ForgottenShowFormPro
   const answer = useImportAction(
     async (context, isShow: boolean) => {
       if (isShow) {
-        const event = pairedShow
-          ? { id: pairedShow.eventId, title: pairedShow.title }
-          : await createShowForCluster(cluster, showSchema.parse(form.getValues()));
+        const event = pairedEvent
+          ? { id: pairedEvent.eventId, title: pairedEvent.title }
+          : await createEventForCluster(cluster, eventSchema.parse(form.getValues()));
         await acceptSuggestion(context, cluster.assets, selection.selectedIds, event);
       } else {
         await dismissSuggestion(context, cluster.assets);
@@ -62,7 +62,7 @@ export function ForgottenShowForm({ cluster, pairedShows }: ForgottenShowFormPro
   );
 
   const acceptCluster = (): void => answer.mutate(true);
-  const confirmShow = pairedShow ? acceptCluster : form.handleSubmit(acceptCluster);
+  const confirmEvent = pairedEvent ? acceptCluster : form.handleSubmit(acceptCluster);
 
   return (
     <>
@@ -81,25 +81,25 @@ export function ForgottenShowForm({ cluster, pairedShows }: ForgottenShowFormPro
           })}
           message={t('library.forgottenShow.message')}
         />
-        {pairedShows.length > 0 && (
+        {pairedEvents.length > 0 && (
           <RowGroup>
-            {[...pairedShows, undefined].map((show) => (
+            {[...pairedEvents, undefined].map((show) => (
               <GroupRow
                 key={show?.eventId ?? 'other'}
                 label={show?.title ?? t('library.forgottenShow.anotherShow')}
                 description={show?.venueName ?? undefined}
                 value={
-                  show?.eventId === pairedShow?.eventId
+                  show?.eventId === pairedEvent?.eventId
                     ? t('library.forgottenShow.selected')
                     : undefined
                 }
-                accessory={show?.eventId === pairedShow?.eventId ? 'checkCircle' : 'circle'}
-                onPress={() => setPairedShow(show)}
+                accessory={show?.eventId === pairedEvent?.eventId ? 'checkCircle' : 'circle'}
+                onPress={() => setPairedEvent(show)}
               />
             ))}
           </RowGroup>
         )}
-        {!pairedShow && (
+        {!pairedEvent && (
           <>
             <FormTextField
               control={form.control}
@@ -126,7 +126,7 @@ export function ForgottenShowForm({ cluster, pairedShows }: ForgottenShowFormPro
         label={t('library.forgottenShow.confirm')}
         error={answer.error}
         isLoading={answer.isPending}
-        onPress={() => void confirmShow()}
+        onPress={() => void confirmEvent()}
       />
     </>
   );

@@ -6,8 +6,8 @@ import type { AssetCluster } from './scan/assetClusters';
 const CITY_LOOKUP_DECIMALS = 2;
 
 /** Returns the member's shows on the cluster's date. The comparison happens on the phone. */
-export function findShowsOnDate(cluster: AssetCluster, shows: CatalogueDate[]): CatalogueDate[] {
-  return shows.filter(
+export function findEventsOnDate(cluster: AssetCluster, events: CatalogueDate[]): CatalogueDate[] {
+  return events.filter(
     ({ startDate, endDate }) => startDate <= cluster.date && cluster.date <= endDate,
   );
 }
@@ -26,7 +26,7 @@ async function findLocation({ position }: AssetCluster): Promise<string> {
 }
 
 /** Records a cluster as a private show. It is the first request that says anything about it. */
-export async function createShowForCluster(
+export async function createEventForCluster(
   cluster: AssetCluster,
   { artistName, venueName }: { artistName: string; venueName: string },
 ): Promise<{ id: string; title: string }> {

@@ -7,12 +7,12 @@ import { useScreenQuery } from '@/api/queries';
 import { RowPlaceholders } from '@/components/Placeholder';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { ForgottenShowForm } from '@/features/library/components/ForgottenShowForm';
+import { AssetClusterForm } from '@/features/library/components/AssetClusterForm';
 import { MissingSuggestion } from '@/features/library/components/SuggestionReview';
-import { findShowsOnDate } from '@/features/library/forgottenShows';
+import { findEventsOnDate } from '@/features/library/clusterEvents';
 import { findCluster } from '@/features/library/scan/suggestions';
 
-export function ForgottenShowScreen(): ReactNode {
+export function AssetClusterScreen(): ReactNode {
   const { t } = useTranslation();
   const { clusterId } = useLocalSearchParams<{ clusterId: string }>();
   // Read once, because answering removes the cluster while the screen is still closing.
@@ -28,7 +28,7 @@ export function ForgottenShowScreen(): ReactNode {
       {cluster ? (
         <QueryBoundary query={catalogueQuery} placeholder={<RowPlaceholders rowCount={3} />}>
           {({ items }) => (
-            <ForgottenShowForm cluster={cluster} pairedShows={findShowsOnDate(cluster, items)} />
+            <AssetClusterForm cluster={cluster} pairedEvents={findEventsOnDate(cluster, items)} />
           )}
         </QueryBoundary>
       ) : (

@@ -9,13 +9,13 @@ import { MemberOnly } from '@/features/auth/MemberOnly';
 import { CatalogueSummaryLine } from '@/features/catalogue/CatalogueSummaryLine';
 import { CatalogueTimeline } from '@/features/catalogue/CatalogueTimeline';
 
-type ShowsParameters = Partial<Record<'title' | 'artistId' | 'isPublic' | 'cityId', string>>;
+type EventListParameters = Partial<Record<'title' | 'artistId' | 'isPublic' | 'cityId', string>>;
 
 /** The member's events with one artist or in one city. */
-export function CatalogueShowsScreen(): ReactNode {
+export function CatalogueEventsScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { title, artistId, isPublic, cityId } = useLocalSearchParams<ShowsParameters>();
+  const { title, artistId, isPublic, cityId } = useLocalSearchParams<EventListParameters>();
   const filters = { artistId, cityId };
 
   return (

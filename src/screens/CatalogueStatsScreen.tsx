@@ -52,7 +52,7 @@ function MemberStats(): ReactNode {
   );
 }
 
-export function StatsScreen(): ReactNode {
+export function CatalogueStatsScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
