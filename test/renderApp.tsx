@@ -1,6 +1,3 @@
-import { fakeServices } from '@dev/services';
-import { FakeDialogHost } from '@dev/services/fakeDialogs';
-import { applyFakeNetwork } from '@dev/services/fakeNetwork';
 import { userEvent } from '@testing-library/react-native';
 import { act, renderRouter, screen, within } from 'expo-router/testing-library';
 
@@ -10,6 +7,9 @@ import { deviceNavigation } from '@/services/adapters/navigation';
 import { startApp, type AppRuntime } from '@/startApp';
 import { hydrateStore } from '@/stores/createPersistedStore';
 import { startSession, useSessionStore, type Session } from '@/stores/sessionStore';
+import { fakeServices } from '@dev/services';
+import { FakeDialogHost } from '@dev/services/fakeDialogs';
+import { applyFakeNetwork } from '@dev/services/fakeNetwork';
 
 import { FAKE_API_URL, fakeApi } from './fakeApi';
 import { createMemoryStorage } from './memoryStorage';

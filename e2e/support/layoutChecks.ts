@@ -57,10 +57,12 @@ export function findClippedTexts(): string[] {
     return false;
   }
 
-  return [...document.querySelectorAll<HTMLElement>('[data-is-enlarged]')]
-    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
-    // A map pin can lie across the map's edge, and panning reveals it.
-    .filter((element) => !element.closest('[data-testid=map] ~ *'))
-    .filter(isClipped)
-    .map((element) => element.textContent);
+  return (
+    [...document.querySelectorAll<HTMLElement>('[data-is-enlarged]')]
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+      // A map pin can lie across the map's edge, and panning reveals it.
+      .filter((element) => !element.closest('[data-testid=map] ~ *'))
+      .filter(isClipped)
+      .map((element) => element.textContent)
+  );
 }

@@ -7,9 +7,9 @@ import { useScreenQuery } from '@/api/queries';
 import { RowPlaceholders } from '@/components/Placeholder';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { findEventsOnDate } from '@/features/library/clusterEvents';
 import { AssetClusterForm } from '@/features/library/components/AssetClusterForm';
 import { MissingSuggestion } from '@/features/library/components/SuggestionReview';
-import { findEventsOnDate } from '@/features/library/clusterEvents';
 import { findCluster } from '@/features/library/scan/suggestions';
 
 export function AssetClusterScreen(): ReactNode {

@@ -5,7 +5,6 @@ import { createPage, fakeApi } from '@test/fakeApi';
 import { createArtist, createEvent, createViewerState } from '@test/fixtures/events';
 import { memberSession, pressButton, renderApp } from '@test/renderApp';
 
-
 const ARTIST_URL = '/artists/artist-1';
 
 function respondWithArtist(overrides: Partial<ArtistDetail> = {}) {

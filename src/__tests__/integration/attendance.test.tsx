@@ -1,10 +1,10 @@
+import { screen } from 'expo-router/testing-library';
+
+import type { Attendance, EventDetail } from '@/api/generated';
 import { fakeApi } from '@test/fakeApi';
 import { createAttendance } from '@test/fixtures/catalogue';
 import { createArtist, createEvent, createViewerState } from '@test/fixtures/events';
 import { answerDialog, memberSession, pressButton, renderApp, user } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
-
-import type { Attendance, EventDetail } from '@/api/generated';
 
 const attendedViewer = createViewerState({ hasSelfReportedAttendance: true });
 const acts = [

@@ -1,3 +1,6 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import type { CatalogueEntry } from '@/api/generated';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { createPage, fakeApi } from '@test/fakeApi';
 import {
@@ -16,9 +19,6 @@ import {
   restartApp,
   user,
 } from '@test/renderApp';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-
-import type { CatalogueEntry } from '@/api/generated';
 
 async function openCatalogue(entries: CatalogueEntry[] = [createCatalogueEntry()]) {
   fakeApi.respond('GET /catalogue', ({ query }) => createPage(query.q ? [] : entries));

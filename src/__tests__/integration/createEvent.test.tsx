@@ -1,3 +1,5 @@
+import { screen } from 'expo-router/testing-library';
+
 import { DEFAULT_POSITION, useFakeLocationStore } from '@dev/services/fakeLocation';
 import { useFakeMediaLibraryStore } from '@dev/services/fakeMediaLibrary';
 import { createPage, fakeApi } from '@test/fakeApi';
@@ -5,7 +7,6 @@ import { createArtist, createEvent, createVenue } from '@test/fixtures/events';
 import { chooseInPicker } from '@test/pickers';
 import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
 import { typeInto } from '@test/typeInto';
-import { screen } from 'expo-router/testing-library';
 
 const proposal = createEvent({ id: 'proposal-1', status: 'pending' });
 

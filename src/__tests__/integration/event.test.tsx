@@ -1,11 +1,11 @@
-import { useFakeSystemStore } from '@dev/services/fakeSystem';
-import { fakeApi } from '@test/fakeApi';
-import { createEvent, createViewerState } from '@test/fixtures/events';
-import { advanceTime, memberSession, pressButton, renderApp } from '@test/renderApp';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { startSession } from '@/stores/sessionStore';
+import { useFakeSystemStore } from '@dev/services/fakeSystem';
+import { fakeApi } from '@test/fakeApi';
+import { createEvent, createViewerState } from '@test/fixtures/events';
+import { advanceTime, memberSession, pressButton, renderApp } from '@test/renderApp';
 
 const SAVE_ROUTE = 'PUT /events/event-1/save';
 

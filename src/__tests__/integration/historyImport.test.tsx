@@ -1,11 +1,11 @@
+import { screen } from 'expo-router/testing-library';
+
+import type { HistoryPreview } from '@/api/generated';
 import { useFakeDocumentStore } from '@dev/services/fakeDocumentPicker';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createHistoryPreview } from '@test/fixtures/catalogue';
 import { chooseInPicker } from '@test/pickers';
 import { answerDialog, memberSession, pressButton, renderApp, user } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
-
-import type { HistoryPreview } from '@/api/generated';
 
 const PREVIEW_ROUTE = 'POST /history-imports';
 const COMMIT_ROUTE = 'POST /history-imports/commit';

@@ -1,3 +1,6 @@
+import { screen } from 'expo-router/testing-library';
+
+import type { AuditLogEntry } from '@/api/generated';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent, createVenue } from '@test/fixtures/events';
 import {
@@ -8,9 +11,6 @@ import {
 import { createUser } from '@test/fixtures/users';
 import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
 import { typeInto } from '@test/typeInto';
-import { screen } from 'expo-router/testing-library';
-
-import type { AuditLogEntry } from '@/api/generated';
 
 const pendingEvent = createEvent({ id: 'pending-1', status: 'pending', title: 'Juno Park' });
 

@@ -1,8 +1,9 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { pressButton, renderApp, restartApp, user, withinTab } from '@test/renderApp';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 const liveEvent = createEvent({ mediaCount: 12 });
 const upcomingEvent = createEvent({ id: 'event-2', title: 'Juno Park', startsInHours: 100 });

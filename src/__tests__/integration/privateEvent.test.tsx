@@ -1,11 +1,11 @@
-import { fakeApi } from '@test/fakeApi';
-import { createPrivateEvent } from '@test/fixtures/catalogue';
-import { chooseInPicker } from '@test/pickers';
-import { memberSession, pressButton, renderApp, user } from '@test/renderApp';
 import { screen } from 'expo-router/testing-library';
 
 import type { PrivateEvent } from '@/api/generated';
 import { formatWallClock } from '@/utils/wallClock';
+import { fakeApi } from '@test/fakeApi';
+import { createPrivateEvent } from '@test/fixtures/catalogue';
+import { chooseInPicker } from '@test/pickers';
+import { memberSession, pressButton, renderApp, user } from '@test/renderApp';
 
 async function openForm() {
   await renderApp({ url: '/private-show', session: memberSession });

@@ -1,8 +1,9 @@
+import { screen } from 'expo-router/testing-library';
+
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { createUser } from '@test/fixtures/users';
 import { memberSession, pressButton, renderApp } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
 
 async function renderProfile(userOverrides = {}) {
   fakeApi.respond('GET /me', createUser(userOverrides));

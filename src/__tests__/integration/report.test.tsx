@@ -1,7 +1,8 @@
+import { screen } from 'expo-router/testing-library';
+
 import { fakeApi } from '@test/fakeApi';
 import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
 import { typeInto } from '@test/typeInto';
-import { screen } from 'expo-router/testing-library';
 
 const REPORT_URL = '/report?mediaId=media-1&ownerId=owner-1&ownerName=Noor';
 const REPORT_ROUTE = 'POST /media/media-1/report';

@@ -6,7 +6,6 @@ import { createPage, fakeApi } from '@test/fakeApi';
 import { createArtist, createEvent } from '@test/fixtures/events';
 import { advanceTime, memberSession, pressButton, renderApp, restartApp } from '@test/renderApp';
 
-
 const followedArtist: FollowedArtist = {
   ...createArtist({ id: 'artist-2', name: 'Juno Park' }),
   source: 'spotify',

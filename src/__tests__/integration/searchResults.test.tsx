@@ -1,7 +1,8 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createArtist, createVenue } from '@test/fixtures/events';
 import { renderApp } from '@test/renderApp';
-import { fireEvent, screen } from 'expo-router/testing-library';
 
 it('loads the next page of artists at the end of the list', async () => {
   fakeApi.respond('GET /search/artists', ({ query }) =>

@@ -1,12 +1,12 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, screen } from 'expo-router/testing-library';
+
+import { endSession, getSession, startSession } from '@/stores/sessionStore';
 import { useFakeNetworkStore } from '@dev/services/fakeNetwork';
 import { createPage, fakeApi, FakeHttpError } from '@test/fakeApi';
 import { createEvent } from '@test/fixtures/events';
 import { createUser } from '@test/fixtures/users';
 import { advanceTime, memberSession, renderApp, restartApp, withinTab } from '@test/renderApp';
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, screen } from 'expo-router/testing-library';
-
-import { endSession, getSession, startSession } from '@/stores/sessionStore';
 
 const otherSession = { token: 'other-token', userId: 'other-id' };
 

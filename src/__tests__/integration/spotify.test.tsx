@@ -1,11 +1,11 @@
+import { screen } from 'expo-router/testing-library';
+
+import type { SpotifyLinkStatus } from '@/api/generated';
 import { useFakeSpotifyStore } from '@dev/services/fakeSpotifyAuthorization';
 import { fakeApi } from '@test/fakeApi';
 import { createSpotifyStatus } from '@test/fixtures/moderation';
 import { createUser } from '@test/fixtures/users';
 import { answerDialog, memberSession, pressButton, renderApp } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
-
-import type { SpotifyLinkStatus } from '@/api/generated';
 
 const linkedStatus = createSpotifyStatus({
   state: 'linked',

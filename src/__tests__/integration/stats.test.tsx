@@ -1,8 +1,9 @@
+import { screen } from 'expo-router/testing-library';
+
 import { useFakeSystemStore } from '@dev/services/fakeSystem';
 import { fakeApi } from '@test/fakeApi';
 import { createStats, createYearReview } from '@test/fixtures/stats';
 import { memberSession, pressButton, renderApp } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
 
 async function renderStats(stats, url = '/stats') {
   fakeApi.respond('GET /catalogue/stats', stats);

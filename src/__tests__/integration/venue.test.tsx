@@ -7,7 +7,6 @@ import { createPage, fakeApi } from '@test/fakeApi';
 import { createEvent, createVenue } from '@test/fixtures/events';
 import { pressButton, renderApp } from '@test/renderApp';
 
-
 const VENUE_URL = '/venues/venue-1';
 const venue: VenueDetail = {
   ...createVenue({ name: 'Rock & Roll (Hall)', city: 'Portland', region: 'Maine' }),

@@ -1,7 +1,8 @@
+import { screen } from 'expo-router/testing-library';
+
 import { createPage, fakeApi } from '@test/fakeApi';
 import { createArtist } from '@test/fixtures/events';
 import { memberSession, pressButton, renderApp, user } from '@test/renderApp';
-import { screen } from 'expo-router/testing-library';
 
 async function renderStep(step) {
   await renderApp({ url: '/welcome', session: memberSession });

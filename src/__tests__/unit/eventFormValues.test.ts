@@ -1,11 +1,10 @@
-import { createEvent, createVenue } from '@test/fixtures/events';
-
 import {
   buildEventRequest,
   convertEventToValues,
   eventFormSchema,
   type EventFormValues,
 } from '@/features/proposals/eventFormValues';
+import { createEvent, createVenue } from '@test/fixtures/events';
 
 const tokyoConcert = createEvent({
   startsAt: '2023-12-31T15:30:00Z',

@@ -1,5 +1,3 @@
-import { createArtist, createEvent } from '@test/fixtures/events';
-
 import {
   formatEventDate,
   formatEventSchedule,
@@ -7,6 +5,7 @@ import {
   formatSupportingArtists,
   isEventLive,
 } from '@/features/events/eventText';
+import { createArtist, createEvent } from '@test/fixtures/events';
 
 const NOW = Date.parse('2027-01-11T12:00:00Z');
 const concert = createEvent({ startsAt: '2027-01-15T19:00:00Z', endsAt: '2027-01-15T22:30:00Z' });

@@ -38,7 +38,7 @@ interface MediaGridProps<Item> {
   onLongPress?: (item: Item) => void;
 }
 
-export function MediaGridRow<Item extends TileItem>({
+function MediaGridRow<Item extends TileItem>({
   items,
   source,
   selection,
@@ -71,7 +71,7 @@ export function MediaGridRow<Item extends TileItem>({
 }
 
 /** A grid of a few items. A long list renders `buildGridRows` through `MediaGridRow` instead. */
-export function MediaGrid<Item extends TileItem>({
+function MediaGrid<Item extends TileItem>({
   items,
   ...rowProps
 }: MediaGridProps<Item>): ReactNode {
@@ -80,7 +80,7 @@ export function MediaGrid<Item extends TileItem>({
   ));
 }
 
-export function MediaGridPlaceholder({ rowCount }: { rowCount: number }): ReactNode {
+function MediaGridPlaceholder({ rowCount }: { rowCount: number }): ReactNode {
   return (
     <PlaceholderGroup>
       {Array.from({ length: rowCount }, (_, rowIndex) => (

@@ -6,8 +6,8 @@ import type { VenueSummary } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { GroupRow, RowGroup } from '@/components/RowGroup';
-import { VenuePickerSheet } from '@/features/search/VenuePickerSheet';
 import { VenueListRow } from '@/features/search/VenueListRow';
+import { VenuePickerSheet } from '@/features/search/VenuePickerSheet';
 
 import { getVenuePosition, MAX_NAME_LENGTH } from './eventFormValues';
 import { FormSection } from './FormSection';

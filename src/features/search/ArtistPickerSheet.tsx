@@ -28,7 +28,7 @@ interface ArtistSearchListProps {
 }
 
 /** The best 20 artists for a non-empty query, as rows for the caller's scroll view. */
-export function ArtistSearchList({ query, onSelect }: ArtistSearchListProps): ReactNode {
+function ArtistSearchList({ query, onSelect }: ArtistSearchListProps): ReactNode {
   const artistsQuery = useScreenQuery({
     ...searchArtistsOptions({ query: { q: query } }),
     placeholderData: keepPreviousData,

@@ -15,8 +15,7 @@ export const onboarding = {
   },
   history: {
     title: 'Get your shows back',
-    message:
-      'Start your Catalogue with everything you’ve already seen.',
+    message: 'Start your Catalogue with everything you’ve already seen.',
     finish: 'Maybe later',
   },
 } as const;

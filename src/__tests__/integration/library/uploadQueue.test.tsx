@@ -25,7 +25,6 @@ import {
   user,
 } from '@test/renderApp';
 
-
 async function pickAllAssets() {
   for (const checkbox of await screen.findAllByRole('checkbox')) {
     await user.press(checkbox);

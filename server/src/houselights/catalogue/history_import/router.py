@@ -1,9 +1,8 @@
-from urllib.parse import unquote
-
 """The server keeps no file: the app sends it for each preview and again to commit."""
 
 from datetime import datetime, timedelta
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from anyio import to_thread
