@@ -11,6 +11,7 @@ from houselights.accounts.errors import RulesNotAcceptedError
 from houselights.accounts.models import Role, SignInCode, User
 from houselights.accounts.schemas import UserUpdate, normalize_email
 from houselights.core.bulk import build_any_filter
+from houselights.core.database import execute_statement
 from houselights.core.errors import UnauthorizedError
 
 DELETED_DISPLAY_NAME = "Deleted member"
@@ -25,7 +26,6 @@ _ADD_TO_TOTALS = (
         points=User.points + bindparam("points_delta"),
         checkin_count=User.checkin_count + bindparam("checkin_count_delta"),
     )
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -108,7 +108,7 @@ async def require_accepted_rules(db_session: AsyncSession, user_id: UUID) -> Non
 
 async def lock_user(db_session: AsyncSession, user_id: UUID) -> None:
     """Serialise the member's writes until the commit."""
-    await db_session.execute(_LOCK_USER, {"user_id": user_id})
+    await execute_statement(db_session, _LOCK_USER, {"user_id": user_id})
 
 
 async def lock_users(db_session: AsyncSession, user_ids: Collection[UUID]) -> None:
@@ -125,7 +125,8 @@ async def add_to_totals(
     db_session: AsyncSession, user_id: UUID, *, points: int, checkin_count: int
 ) -> None:
     """Add the differences, which can be negative, to the member's totals."""
-    await db_session.execute(
+    await execute_statement(
+        db_session,
         _ADD_TO_TOTALS,
         {"user_id": user_id, "points_delta": points, "checkin_count_delta": checkin_count},
     )
