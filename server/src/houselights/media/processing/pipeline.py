@@ -19,10 +19,10 @@ from houselights.media.processing.renditions import write_renditions
 from houselights.media.processing.video import process_video
 
 _MAX_WORKER_COUNT = 4
+# Half of the cores stay free, so that uploads do not slow down other requests.
+_WORKER_COUNT = min(max((os.cpu_count() or 1) // 2, 1), _MAX_WORKER_COUNT)
 # A pool of its own bounds decoding memory and leaves the default pool free for downloads.
-_executor = ThreadPoolExecutor(
-    max_workers=min(os.cpu_count() or 1, _MAX_WORKER_COUNT), thread_name_prefix="media"
-)
+_executor = ThreadPoolExecutor(max_workers=_WORKER_COUNT, thread_name_prefix="media")
 
 
 @dataclass(frozen=True)
