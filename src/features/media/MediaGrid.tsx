@@ -38,7 +38,7 @@ interface MediaGridProps<Item> {
   onLongPress?: (item: Item) => void;
 }
 
-function MediaGridRow<Item extends TileItem>({
+export function MediaGridRow<Item extends TileItem>({
   items,
   source,
   selection,
@@ -70,17 +70,7 @@ function MediaGridRow<Item extends TileItem>({
   );
 }
 
-/** A grid of a few items. A long list renders `buildGridRows` through `MediaGridRow` instead. */
-function MediaGrid<Item extends TileItem>({
-  items,
-  ...rowProps
-}: MediaGridProps<Item>): ReactNode {
-  return buildGridRows(items).map((row) => (
-    <MediaGridRow key={row.key} items={row.items} {...rowProps} />
-  ));
-}
-
-function MediaGridPlaceholder({ rowCount }: { rowCount: number }): ReactNode {
+export function MediaGridPlaceholder({ rowCount }: { rowCount: number }): ReactNode {
   return (
     <PlaceholderGroup>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
