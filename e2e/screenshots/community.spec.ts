@@ -41,7 +41,8 @@ test('Create event: a likely duplicate', async ({ api, phone }) => {
   const { items } = await api.send('GET', '/events?segment=past');
   const { artists, venue, startsAt, timeZone } = items[0];
   const date = new Date(startsAt).toLocaleDateString('sv', { timeZone });
-  const data = { date, artistNames: [artists[0].name], venueName: 'Town Hall' };
+  // Another city keeps the private event from being replaced by the published one.
+  const data = { date, artistNames: [artists[0].name], venueName: 'Town Hall', location: 'Porto' };
   const privateEvent = await api.send('POST', '/private-events', { account, data });
   await phone.setFakeState('location', { lat: venue.lat, lng: venue.lng });
   await phone.signIn(account);

@@ -3,9 +3,15 @@ import { test as baseTest, expect } from '@playwright/test';
 import { DevApi } from './devApi';
 import { Phone } from './phone';
 
-// Chromium logs every refused or failed request, which tests cause on purpose. LegendList
-// warns in development when a screen of short rows needs more containers than it estimated.
-const EXPECTED_MESSAGES = /Failed to load resource|WebSocket|No unused container available/;
+const EXPECTED_MESSAGES = [
+  // Chromium logs every refused or failed request, which tests cause on purpose.
+  'Failed to load resource',
+  'WebSocket',
+  // LegendList's hint when a screen of short rows needs more containers than it estimated.
+  'No unused container available',
+  // react-native-root-toast asks for the native animation driver, which a browser lacks.
+  '`useNativeDriver` is not supported',
+];
 
 export const test = baseTest.extend<{ api: DevApi; phone: Phone }>({
   api: async ({ request }, provide) => provide(new DevApi(request)),
@@ -16,7 +22,8 @@ export const test = baseTest.extend<{ api: DevApi; phone: Phone }>({
     const problemTypes = isScreenshotProject ? ['error', 'warning'] : ['error'];
     page.on('pageerror', (error) => consoleProblems.push(error.message));
     page.on('console', (message) => {
-      if (problemTypes.includes(message.type()) && !EXPECTED_MESSAGES.test(message.text())) {
+      const isExpected = EXPECTED_MESSAGES.some((text) => message.text().includes(text));
+      if (problemTypes.includes(message.type()) && !isExpected) {
         consoleProblems.push(message.text());
       }
     });
